@@ -1,7 +1,10 @@
 /** Everything the app needs from the device. Each entry point passes its own implementations. */
 import type { ComponentType } from 'react';
 
-/** Small secrets in the Keychain or Keystore. A failed read rejects; it never returns null. */
+/**
+ * Small secrets in the Keychain or Keystore. A read that may succeed later rejects. Null means that
+ * the item is gone: Android also deletes an item once its Keystore key can no longer decrypt it.
+ */
 export interface SecureStore {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
@@ -39,7 +42,10 @@ export interface Reminder {
 
 export interface ReminderScheduler {
   getPermissionStatus(): Promise<PermissionStatus>;
-  /** `channelName` names the Android channel, which must exist before the system prompt. */
+  /**
+   * Creates the Android channel named `channelName`, then prompts if the system still allows it.
+   * Call it whenever the reminder is turned on: the channel is needed even with permission granted.
+   */
   requestPermission(channelName: string): Promise<PermissionStatus>;
   /** Replaces any scheduled reminder and returns the notification id. */
   scheduleReminder(reminder: Reminder): Promise<string>;
@@ -76,6 +82,7 @@ export interface ExportFiles {
 
 export interface ShareSheet {
   shareText(message: string): Promise<void>;
+  /** On Android this resolves before the receiving app has read the file, so keep the file. */
   shareFile(uri: string, mimeType: 'application/json' | 'application/pdf'): Promise<void>;
 }
 
@@ -87,7 +94,7 @@ export interface DeviceAuthenticator {
 }
 
 export interface ScreenPrivacy {
-  /** Hides the app's content in the app switcher for the life of the process. */
+  /** Hides the app's content in the app switcher. Call it each time the root component mounts. */
   enableProtection(): Promise<void>;
 }
 

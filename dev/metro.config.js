@@ -1,0 +1,12 @@
+const path = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+// The preview has no sources or dependencies of its own: both are in the parent directory.
+config.watchFolders = ['../src', '../node_modules'].map((directory) =>
+  path.resolve(__dirname, directory),
+);
+
+module.exports = config;
