@@ -1,4 +1,4 @@
-import axios, { type AxiosInstance } from 'axios';
+import { create as createAxios, type AxiosInstance } from 'axios';
 
 import {
   createAxiosAdapter,
@@ -28,7 +28,7 @@ describe.each(['http', 'adapter'])('faults over the %s transport', (transport) =
     client = server.createClient();
     const listener = await listenOnLoopback(server);
     closeListener = listener.close;
-    api = axios.create({
+    api = createAxios({
       baseURL: listener.baseUrl,
       adapter: transport === 'http' ? 'http' : createAxiosAdapter(server),
       headers: { Authorization: `Bearer ${client.token}` },

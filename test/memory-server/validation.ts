@@ -10,13 +10,8 @@ type ParsedFields<Parsers extends FieldParsers> = {
 const COMMON_PASSWORDS = ['password', '12345678', '123456789', 'senha123'];
 const MAX_PASSWORD_BYTES = 72;
 
-export class FieldError extends Error {
-  constructor(
-    reason: 'required' | 'invalid' | 'too_short' | 'too_long' | 'too_common' | 'duplicate',
-  ) {
-    super(reason);
-  }
-}
+/** `message` is the reason code of the field, such as `too_long`. */
+export class FieldError extends Error {}
 
 /** Parses every field of `input`, and reports all invalid fields in one 422. */
 export function parseFields<Parsers extends FieldParsers>(
