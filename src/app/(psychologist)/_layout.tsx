@@ -1,0 +1,15 @@
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { FORM_OPTIONS, STACK_OPTIONS } from '@/components/navigation/screen-options';
+
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function PsychologistLayout(): ReactNode {
+  return (
+    <Stack screenOptions={STACK_OPTIONS}>
+      <Stack.Screen name="(tabs)" />
+      <Stack.Screen name="invitation/new" options={FORM_OPTIONS} />
+    </Stack>
+  );
+}

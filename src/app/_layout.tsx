@@ -1,0 +1,43 @@
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, type ReactNode } from 'react';
+
+import { NavigationTheme } from '@/components/navigation/navigation-theme';
+import { RootNavigator } from '@/components/navigation/root-navigator';
+import { StorageErrorScreen } from '@/components/navigation/storage-error-screen';
+import { ToastProvider } from '@/components/ui/toast-provider';
+import { useAdapters } from '@/hooks/use-adapters';
+import { useAppFonts } from '@/hooks/use-app-fonts';
+import { useDeviceLanguage } from '@/hooks/use-device-language';
+import { useAppSelector } from '@/hooks/use-store';
+import { useStoreLifecycle } from '@/hooks/use-store-lifecycle';
+import { selectAccessLevel } from '@/store/session';
+
+export { CrashScreen as ErrorBoundary } from '@/components/navigation/crash-screen';
+
+export default function RootLayout(): ReactNode {
+  const { screenPrivacy } = useAdapters();
+  const accessLevel = useAppSelector(selectAccessLevel);
+  const isReady = useAppFonts() && accessLevel !== 'launching';
+  useStoreLifecycle();
+  useDeviceLanguage();
+
+  // On every mount, because Android drops the protection with its activity.
+  useEffect(() => {
+    void screenPrivacy.enableProtection();
+  }, [screenPrivacy]);
+
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+
+  // The guards wait for the stored session, or they would turn away a deep link at a cold start.
+  if (!isReady) return null;
+
+  return (
+    <NavigationTheme>
+      <ToastProvider>
+        {accessLevel === 'storageError' ? <StorageErrorScreen /> : <RootNavigator />}
+      </ToastProvider>
+    </NavigationTheme>
+  );
+}

@@ -1,0 +1,56 @@
+import { useEffect, type ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { DURATION_MS, RADIUS, SPACING } from '@/constants/theme';
+import { useTheme } from '@/hooks/use-theme';
+
+import { Overlay } from './overlay';
+import { Heading } from './text';
+
+const SLIDE_DISTANCE = 80;
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A panel that rises from the bottom edge. It is open while it is mounted. */
+export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
+  const theme = useTheme();
+  const insets = useSafeAreaInsets();
+  const translateY = useSharedValue(SLIDE_DISTANCE);
+  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: translateY.get() }] }));
+
+  useEffect(() => {
+    translateY.set(withTiming(0, { duration: DURATION_MS.transition }));
+  }, [translateY]);
+
+  return (
+    <Overlay label={title} position="flex-end" onClose={onClose}>
+      <Animated.View style={[styles.panel, { backgroundColor: theme.background }, slideStyle]}>
+        <ScrollView
+          bounces={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
+        >
+          <Heading style={styles.title}>{title}</Heading>
+          {children}
+        </ScrollView>
+      </Animated.View>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    flexShrink: 1,
+    overflow: 'hidden',
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+  },
+  content: { gap: SPACING.lg, paddingHorizontal: SPACING.screen, paddingTop: 24 },
+  title: { fontSize: 26, lineHeight: 32 },
+});

@@ -1,0 +1,74 @@
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { DURATION_MS, FLOATING_SHADOW, RADIUS, SPACING } from '@/constants/theme';
+import { useTheme } from '@/hooks/use-theme';
+import { ToastContext } from '@/hooks/use-toast';
+
+import { Icon } from './icon';
+import { Text } from './text';
+
+const VISIBLE_DURATION_MS = 3000;
+/** Clears a tab bar or a one-button footer. */
+const BOTTOM_OFFSET = 84;
+
+export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
+  const theme = useTheme();
+  const insets = useSafeAreaInsets();
+  // An object, so that showing the same message again restarts the timer.
+  const [toast, setToast] = useState<{ message: string } | null>(null);
+
+  const showToast = useCallback((message: string) => {
+    setToast({ message });
+    AccessibilityInfo.announceForAccessibility(message);
+  }, []);
+
+  useEffect(() => {
+    if (!toast) return;
+    const timer = setTimeout(() => setToast(null), VISIBLE_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <ToastContext value={showToast}>
+      {children}
+      {toast && (
+        <View style={[styles.layer, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+          <Animated.View
+            role="status"
+            entering={FadeInDown.duration(DURATION_MS.transition)}
+            style={[styles.toast, { backgroundColor: theme.text }]}
+          >
+            <Icon name="checkmark-circle" size={18} color="background" />
+            <Text variant="smallBold" color="background" style={styles.message}>
+              {toast.message}
+            </Text>
+          </Animated.View>
+        </View>
+      )}
+    </ToastContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: {
+    position: 'absolute',
+    left: SPACING.screen,
+    right: SPACING.screen,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    maxWidth: '100%',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.card,
+    paddingVertical: SPACING.md,
+    borderRadius: RADIUS.card,
+    boxShadow: FLOATING_SHADOW,
+  },
+  message: { flexShrink: 1 },
+});

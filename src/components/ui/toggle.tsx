@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+
+import { FIXED_COLORS } from '@/constants/colors';
+import { DURATION_MS, RADIUS } from '@/constants/theme';
+import { useTheme } from '@/hooks/use-theme';
+
+const THUMB_TRAVEL = 20;
+
+/** The picture of a switch. The row around it takes the press. */
+export function Toggle({ isOn }: { isOn: boolean }): ReactNode {
+  const theme = useTheme();
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: DURATION_MS.press }) },
+    ],
+  }));
+  return (
+    <View style={[styles.track, { backgroundColor: isOn ? theme.primary : theme.inputBorder }]}>
+      <Animated.View
+        style={[
+          styles.thumb,
+          { backgroundColor: isOn ? theme.onPrimary : FIXED_COLORS.white },
+          thumbStyle,
+        ]}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { width: 48, padding: 3, borderRadius: RADIUS.pill },
+  thumb: { width: 22, height: 22, borderRadius: RADIUS.pill },
+});

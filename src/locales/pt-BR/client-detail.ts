@@ -1,0 +1,3 @@
+import type { clientDetail as english } from '../en/client-detail';
+
+export const clientDetail: typeof english = {};

@@ -1,0 +1,3 @@
+import type { consent as english } from '../en/consent';
+
+export const consent: typeof english = {};

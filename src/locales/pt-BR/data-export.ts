@@ -1,0 +1,3 @@
+import type { dataExport as english } from '../en/data-export';
+
+export const dataExport: typeof english = {};

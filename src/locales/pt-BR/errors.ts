@@ -1,0 +1,27 @@
+import type { errors as english } from '../en/errors';
+
+export const errors: typeof english = {
+  offline: 'Verifique sua conexão com a internet e tente de novo.',
+  unknown: 'Algo deu errado. Tente de novo.',
+  session_expired: 'Sua sessão terminou. Entre de novo.',
+  account_deleted: 'Esta conta foi excluída.',
+  consent_required: 'Leia e aceite o consentimento para continuar.',
+  consent_outdated: 'O consentimento acabou de ser atualizado. Leia a nova versão.',
+  access_denied: 'Você não tem acesso a isto.',
+  not_found: 'Isto não existe mais.',
+  payload_too_large: 'Ficou longo demais para enviar. Encurte e tente de novo.',
+  validation_failed: 'Algo aqui não foi aceito. Confira e tente de novo.',
+  rate_limited: 'Muitas tentativas. Espere alguns minutos e tente de novo.',
+  service_unavailable: 'O serviço está fora do ar agora. Tente de novo em instantes.',
+  invalid_credentials: 'O e-mail ou a senha não conferem.',
+  email_taken: 'Este e-mail já tem uma conta.',
+  verification_code_invalid: 'Este código não confere ou expirou.',
+  invitation_invalid: 'Este convite não é válido.',
+  invitation_expired: 'Este convite expirou.',
+  invitation_used: 'Este convite já foi usado.',
+  invitation_not_pending: 'Este convite não está mais pendente.',
+  link_exists: 'Você já compartilha seu diário com um profissional.',
+  day_mismatch: 'A data e a hora deste registro não combinam.',
+  clock_skew: 'A data ou a hora do celular estava errada quando isto foi salvo.',
+  thought_log_deleted: 'Este registro foi excluído em outro celular.',
+};

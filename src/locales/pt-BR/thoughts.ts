@@ -1,0 +1,3 @@
+import type { thoughts as english } from '../en/thoughts';
+
+export const thoughts: typeof english = {};
