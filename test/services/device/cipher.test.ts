@@ -1,6 +1,6 @@
 import { createDecipheriv } from 'node:crypto';
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { cipher } from '@/services/device/cipher';
 
