@@ -1,1 +1,51 @@
-export const account = {};
+export const account = {
+  title: 'Your account',
+  confirmed: 'Confirmed',
+  unconfirmed: 'Not confirmed',
+  signInGroup: 'Sign-in',
+  profileGroup: 'What clients see',
+  recoveryNote: 'We write to this address only to send you codes.',
+  prompt: {
+    title: 'Confirm your e-mail',
+    description: 'So you can get back in if you forget your password',
+  },
+  pending: {
+    title: 'Confirm your new e-mail',
+    description: '{{email}} applies once you enter the code',
+  },
+  confirm: {
+    title: 'Confirm your e-mail',
+    description:
+      'We will send a code to this address. Once it is confirmed, you can get back in if you forget your password.',
+    sendCode: 'Send code',
+    haveCode: 'I already have a code',
+    sentTo: 'Enter the code we sent to this address. It works for 15 minutes.',
+    pendingNote: 'Until then, you still sign in with {{email}}.',
+    noCodeMessage: 'Look in your spam folder, and check that the address above is right.',
+    submit: 'Confirm',
+    done: 'E-mail confirmed',
+  },
+  email: {
+    title: 'Change e-mail',
+    description: 'We will send a code to the new address. It applies once you confirm it.',
+    label: 'New e-mail',
+    unchanged: 'This is already your e-mail.',
+    submit: 'Send code',
+  },
+  password: {
+    title: 'Change password',
+    description: 'You stay signed in here. Any other phone will have to sign in again.',
+    current: 'Current password',
+    submit: 'Save password',
+    done: 'Password changed',
+  },
+  name: {
+    title: 'Your name',
+    description: 'Clients see it on your invitations and beside everything they write.',
+    label: 'Name',
+    preview: 'How it looks on an invitation',
+    required: 'Enter your name.',
+    tooLong: 'Use up to {{limit}} characters.',
+    done: 'Name saved',
+  },
+};

@@ -1,3 +1,54 @@
 import type { account as english } from '../en/account';
 
-export const account: typeof english = {};
+export const account: typeof english = {
+  title: 'Sua conta',
+  confirmed: 'Confirmado',
+  unconfirmed: 'Não confirmado',
+  signInGroup: 'Acesso',
+  profileGroup: 'O que os clientes veem',
+  recoveryNote: 'Só escrevemos para este endereço para enviar códigos.',
+  prompt: {
+    title: 'Confirme seu e-mail',
+    description: 'Para recuperar o acesso se esquecer a senha',
+  },
+  pending: {
+    title: 'Confirme seu novo e-mail',
+    description: '{{email}} passa a valer quando você digitar o código',
+  },
+  confirm: {
+    title: 'Confirme seu e-mail',
+    description:
+      'Vamos enviar um código para este endereço. Com ele confirmado, você recupera o acesso se esquecer a senha.',
+    sendCode: 'Enviar código',
+    haveCode: 'Já tenho um código',
+    sentTo: 'Digite o código que enviamos para este endereço. Ele vale por 15 minutos.',
+    pendingNote: 'Até lá, você continua entrando com {{email}}.',
+    noCodeMessage: 'Olhe a caixa de spam e confira se o endereço acima está certo.',
+    submit: 'Confirmar',
+    done: 'E-mail confirmado',
+  },
+  email: {
+    title: 'Trocar e-mail',
+    description:
+      'Vamos enviar um código ao novo endereço. Ele passa a valer quando você confirmar.',
+    label: 'Novo e-mail',
+    unchanged: 'Este já é o seu e-mail.',
+    submit: 'Enviar código',
+  },
+  password: {
+    title: 'Trocar senha',
+    description: 'Neste celular nada muda. Em qualquer outro, será preciso entrar de novo.',
+    current: 'Senha atual',
+    submit: 'Salvar senha',
+    done: 'Senha alterada',
+  },
+  name: {
+    title: 'Seu nome',
+    description: 'Os clientes o veem nos seus convites e ao lado de tudo o que escrevem.',
+    label: 'Nome',
+    preview: 'Como aparece no convite',
+    required: 'Digite seu nome.',
+    tooLong: 'Use até {{limit}} caracteres.',
+    done: 'Nome salvo',
+  },
+};
