@@ -7,7 +7,6 @@ import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
 import blockedPermissions from './plugins/blocked-permissions.json';
 import { DARK_PALETTE as dark, LIGHT_PALETTE as light } from './src/constants/colors';
-import { parseApiBaseUrl } from './src/services/device/api-base-url';
 
 const APPLICATION_ID = 'app.entretempo';
 
@@ -15,9 +14,6 @@ const FACE_ID_USAGE = {
   en: 'Entretempo uses Face ID to unlock the app.',
   'pt-BR': 'O Entretempo usa o Face ID para desbloquear o app.',
 };
-
-// Fails a release build here, before it becomes an app that refuses to start.
-if (process.env.NODE_ENV === 'production') parseApiBaseUrl(process.env.EXPO_PUBLIC_API_URL, true);
 
 const config: ExpoConfig = {
   name: 'Entretempo',

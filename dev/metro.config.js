@@ -9,4 +9,7 @@ config.watchFolders = ['../src', '../node_modules'].map((directory) =>
   path.resolve(__dirname, directory),
 );
 
+// An export inlines the address into cached transforms, so it must be part of the cache key.
+config.cacheVersion = process.env.EXPO_PUBLIC_API_URL ?? config.cacheVersion;
+
 module.exports = config;

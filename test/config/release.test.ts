@@ -1,14 +1,32 @@
-import { runExpo } from './native-project';
+import { execFileSync } from 'node:child_process';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 
-function readReleaseConfig(apiUrl) {
-  const variables = { NODE_ENV: 'production', EXPO_PUBLIC_API_URL: apiUrl };
-  return JSON.parse(runExpo(['config', '--type', 'public', '--json'], { variables }));
+import { PROJECT_ROOT, runExpo } from './native-project';
+
+function readReleaseCacheVersion(apiUrl) {
+  return execFileSync('node', ['--print', "require('./metro.config').cacheVersion"], {
+    cwd: PROJECT_ROOT,
+    encoding: 'utf8',
+    env: { ...process.env, NODE_ENV: 'production', EXPO_PUBLIC_API_URL: apiUrl },
+  });
 }
 
-test('a release build fails when the API address is not HTTPS', () => {
-  expect(() => readReleaseConfig('http://api.example.com')).toThrow('must use HTTPS');
+test('a release export fails when the API address is not HTTPS', () => {
+  const args = ['export', '--output-dir', path.join(tmpdir(), 'entretempo-refused-export')];
+  const variables = { EXPO_PUBLIC_API_URL: 'http://api.example.com' };
+
+  expect(() => runExpo(args, { variables })).toThrow('must use HTTPS');
 });
 
-test('a release has no sitemap route', () => {
-  expect(readReleaseConfig('https://api.example.com').extra.router.sitemap).toBe(false);
+test('releases for different API addresses share no cached transforms', () => {
+  expect(readReleaseCacheVersion('https://staging.example.com')).not.toBe(
+    readReleaseCacheVersion('https://api.example.com'),
+  );
+});
+
+test('the router has no sitemap route', () => {
+  const config = JSON.parse(runExpo(['config', '--type', 'public', '--json']));
+
+  expect(config.extra.router.sitemap).toBe(false);
 });

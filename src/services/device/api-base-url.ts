@@ -1,4 +1,4 @@
-/** Validates the API address. app.config.ts runs this at build time, and the app again at launch. */
+/** Validates the API address. metro.config.js runs this at build time, and the app again at launch. */
 const API_URL_PATTERN = /^(https?):\/\/[^\s/?#@]+(\/[^\s?#]*)?$/i;
 
 export function parseApiBaseUrl(value: string | undefined, isRelease: boolean): string {
