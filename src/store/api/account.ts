@@ -1,0 +1,58 @@
+import type { ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
+
+import { normalizeEmail, normalizeLabel, normalizeVerificationCode } from '@/domain/validation';
+import type { Account } from '@/types/api';
+
+import { updateAccount } from '../session/account';
+import type { AppDispatch } from '../types';
+import { baseApi } from './base-api';
+import type { None } from './base-api';
+
+interface AccountMutationLifecycle {
+  dispatch: ThunkDispatch<never, never, UnknownAction>;
+  queryFulfilled: Promise<{ data: Account }>;
+}
+
+async function storeAccount(_argument: unknown, lifecycle: AccountMutationLifecycle) {
+  const result = await lifecycle.queryFulfilled.catch(() => null);
+  if (result) await (lifecycle.dispatch as AppDispatch)(updateAccount(result.data));
+}
+
+export const accountApi = baseApi.injectEndpoints({
+  endpoints: (build) => ({
+    changeDisplayName: build.mutation<Account, string>({
+      query: (displayName) => ({
+        method: 'PATCH',
+        url: '/account',
+        data: { displayName: normalizeLabel(displayName) },
+      }),
+      onQueryStarted: storeAccount,
+    }),
+    changeEmail: build.mutation<Account, { email: string; password: string }>({
+      query: ({ email, password }) => ({
+        method: 'PUT',
+        url: '/account/email',
+        data: { email: normalizeEmail(email), password },
+      }),
+      onQueryStarted: storeAccount,
+    }),
+    sendEmailCode: build.mutation<None, None>({
+      query: () => ({ method: 'POST', url: '/account/email/code' }),
+    }),
+    confirmEmail: build.mutation<Account, string>({
+      query: (verificationCode) => ({
+        method: 'POST',
+        url: '/account/email/confirm',
+        data: { verificationCode: normalizeVerificationCode(verificationCode) },
+      }),
+      onQueryStarted: storeAccount,
+    }),
+  }),
+});
+
+export const {
+  useChangeDisplayNameMutation,
+  useChangeEmailMutation,
+  useSendEmailCodeMutation,
+  useConfirmEmailMutation,
+} = accountApi;

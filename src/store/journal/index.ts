@@ -1,0 +1,9 @@
+export { selectCheckIn, selectRefusedEntries, selectThoughtLog } from './selectors';
+export type {
+  CheckInEntry,
+  LoadStatus,
+  RefusalCause,
+  RefusedEntry,
+  SyncState,
+  ThoughtLogEntry,
+} from './selectors';

@@ -1,0 +1,131 @@
+/** The client's confirmed entries that are in memory. Selectors lay the outbox over them. */
+import { createSlice } from '@reduxjs/toolkit';
+import type { PayloadAction } from '@reduxjs/toolkit';
+
+import { compareTimestamps } from '@/domain/days';
+import type { CheckIn, ThoughtLog } from '@/types/api';
+
+import { sessionEnded } from '../session/slice';
+
+export type RequestStatus = 'loading' | 'succeeded' | 'offline' | 'failed';
+
+export interface StoredMonth {
+  /** Whether the whole month was ever downloaded, as opposed to single entries of it. */
+  isComplete: boolean;
+  checkIns: CheckIn[];
+  thoughtLogs: ThoughtLog[];
+}
+
+export interface StoredJournal {
+  months: Record<string, StoredMonth>;
+  /** Whether the thought list was ever downloaded to its end. */
+  hasAllThoughtLogs: boolean;
+}
+
+export interface JournalUpdate {
+  checkIns?: CheckIn[];
+  thoughtLogs?: ThoughtLog[];
+  removedThoughtLogIds?: string[];
+  completedMonth?: string;
+}
+
+/** How far the thought list was downloaded since its first page. */
+export interface ListPosition {
+  fetchedCount: number;
+  /** Null after the last page. */
+  nextCursor: string | null;
+  oldestOccurredAt: string | null;
+}
+
+export interface JournalState {
+  checkIns: Record<string, CheckIn>;
+  thoughtLogs: Record<string, ThoughtLog>;
+  /** The months that were read from storage. Only these may be written back. */
+  months: Record<string, { isComplete: boolean }>;
+  hasAllThoughtLogs: boolean;
+  listPosition: ListPosition | null;
+  /** The thought log of each confirmed write, in order. A slower read must not undo these. */
+  writtenThoughtLogIds: string[];
+  requests: Record<string, RequestStatus>;
+}
+
+const initialState: JournalState = {
+  checkIns: {},
+  thoughtLogs: {},
+  months: {},
+  hasAllThoughtLogs: false,
+  listPosition: null,
+  writtenThoughtLogIds: [],
+  requests: {},
+};
+
+function keepLatest<Entry extends { updatedAt: string }>(
+  entries: Record<string, Entry>,
+  key: string,
+  entry: Entry,
+): void {
+  const current = entries[key];
+  if (!current || compareTimestamps(entry.updatedAt, current.updatedAt) > 0) entries[key] = entry;
+}
+
+function mergeEntries(state: JournalState, { checkIns, thoughtLogs }: JournalUpdate): void {
+  checkIns?.forEach((checkIn) => keepLatest(state.checkIns, checkIn.day, checkIn));
+  thoughtLogs?.forEach((thoughtLog) => keepLatest(state.thoughtLogs, thoughtLog.id, thoughtLog));
+}
+
+function mergeMonths(state: JournalState, months: StoredJournal['months']): void {
+  for (const [month, storedMonth] of Object.entries(months)) {
+    state.months[month] = { isComplete: storedMonth.isComplete };
+    mergeEntries(state, storedMonth);
+  }
+}
+
+export const journalSlice = createSlice({
+  name: 'journal',
+  initialState,
+  reducers: {
+    journalRestored(state, { payload }: PayloadAction<StoredJournal>) {
+      mergeMonths(state, payload.months);
+      state.hasAllThoughtLogs = payload.hasAllThoughtLogs;
+    },
+    monthsRead(state, { payload }: PayloadAction<StoredJournal['months']>) {
+      mergeMonths(state, payload);
+    },
+    journalUpdated(state, { payload: update }: PayloadAction<JournalUpdate>) {
+      mergeEntries(state, update);
+      update.removedThoughtLogIds?.forEach((id) => Reflect.deleteProperty(state.thoughtLogs, id));
+      if (update.completedMonth) state.months[update.completedMonth] = { isComplete: true };
+    },
+    writeConfirmed(state, { payload: update }: PayloadAction<JournalUpdate>) {
+      const savedIds = update.thoughtLogs?.map(({ id }) => id) ?? [];
+      state.writtenThoughtLogIds.push(...savedIds, ...(update.removedThoughtLogIds ?? []));
+    },
+    listAdvanced(state, { payload: position }: PayloadAction<ListPosition>) {
+      state.listPosition = position;
+      if (position.nextCursor === null) state.hasAllThoughtLogs = true;
+    },
+    requestChanged(state, { payload }: PayloadAction<{ key: string; status: RequestStatus }>) {
+      state.requests[payload.key] = payload.status;
+    },
+  },
+  extraReducers: (builder) => builder.addCase(sessionEnded, () => initialState),
+});
+
+export const {
+  journalRestored,
+  monthsRead,
+  journalUpdated,
+  writeConfirmed,
+  listAdvanced,
+  requestChanged,
+} = journalSlice.actions;
+
+export const LIST_REQUEST_KEY = 'list';
+
+export function getMonthRequestKey(month: string): string {
+  return `month/${month}`;
+}
+
+export function getThoughtLogRequestKey(id: string): string {
+  return `thought-log/${id}`;
+}

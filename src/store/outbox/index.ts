@@ -1,0 +1,11 @@
+export {
+  applyClockCorrection,
+  discardEntry,
+  previewClockCorrection,
+  retryEntry,
+  saveThoughtLogAsNew,
+} from './refused-entries';
+export type { ClockCorrection } from './refused-entries';
+export { deleteThoughtLog, saveCheckIn, saveThoughtLog } from './save-entries';
+export { selectUnsentCount } from './slice';
+export { syncOutbox } from './sync';

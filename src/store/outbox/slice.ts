@@ -1,0 +1,56 @@
+import { createSlice } from '@reduxjs/toolkit';
+import type { PayloadAction } from '@reduxjs/toolkit';
+
+import { sessionEnded } from '../session/slice';
+import type { OutboxItem } from './items';
+
+export interface OutboxState {
+  /** In sending order. */
+  items: OutboxItem[];
+  /** Set while the last attempt failed for a reason that may pass. */
+  backoff: { failureCount: number; delayMs: number } | null;
+}
+
+const initialState: OutboxState = { items: [], backoff: null };
+
+const omitKey = (items: OutboxItem[], key: string) => items.filter((item) => item.key !== key);
+
+export const outboxSlice = createSlice({
+  name: 'outbox',
+  initialState,
+  reducers: {
+    outboxRestored: (_state, action: PayloadAction<OutboxItem[]>) => ({
+      items: action.payload,
+      backoff: null,
+    }),
+    itemStored(state, { payload: item }: PayloadAction<OutboxItem>) {
+      state.items = [...omitKey(state.items, item.key), item];
+    },
+    itemRemoved(state, { payload: key }: PayloadAction<string>) {
+      state.items = omitKey(state.items, key);
+    },
+    attemptSucceeded(state) {
+      state.backoff = null;
+    },
+    attemptFailed(state, { payload }: PayloadAction<{ key: string; delayMs: number }>) {
+      const failureCount = (state.backoff?.failureCount ?? 0) + 1;
+      state.backoff = { failureCount, delayMs: payload.delayMs };
+      // The item goes last, so that one which always fails cannot block the others.
+      const failedItems = state.items.filter((item) => item.key === payload.key);
+      state.items = [...omitKey(state.items, payload.key), ...failedItems];
+    },
+  },
+  extraReducers: (builder) => builder.addCase(sessionEnded, () => initialState),
+  selectors: {
+    selectOutboxItems: (state) => state.items,
+    selectOutboxItem: (state, key: string) => state.items.find((item) => item.key === key),
+    /** Pending and refused changes. */
+    selectUnsentCount: (state) => state.items.length,
+    selectBackoff: (state) => state.backoff,
+  },
+});
+
+export const { outboxRestored, itemStored, itemRemoved, attemptSucceeded, attemptFailed } =
+  outboxSlice.actions;
+export const { selectOutboxItems, selectOutboxItem, selectUnsentCount, selectBackoff } =
+  outboxSlice.selectors;

@@ -1,0 +1,73 @@
+/** Sends the outbox, one item at a time. */
+import { toApiError } from '@/services/api-error';
+
+import { withAccountStorage } from '../account-storage';
+import { loadStoredMonths, updateCache } from '../journal/cache';
+import { writeConfirmed } from '../journal/slice';
+import { selectAccessLevel, selectAccount } from '../session/slice';
+import type { AppThunk, RootState } from '../types';
+import type { OutboxItem } from './items';
+import { removeItem, storeItem } from './persistence';
+import { sendChange } from './send-change';
+import {
+  attemptFailed,
+  attemptSucceeded,
+  selectBackoff,
+  selectOutboxItem,
+  selectOutboxItems,
+} from './slice';
+
+const FIRST_RETRY_DELAY_MS = 2000;
+const MAX_RETRY_DELAY_MS = 5 * 60 * 1000;
+
+/** Exponential with jitter, so that phones do not all return together after an outage. */
+function computeRetryDelay(previousFailureCount: number, retryAfterSeconds = 0): number {
+  const ceilingMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** previousFailureCount, MAX_RETRY_DELAY_MS);
+  return Math.max(ceilingMs * (0.5 + Math.random() / 2), retryAfterSeconds * 1000);
+}
+
+/** An expired session or a missing consent pauses the outbox. */
+function selectNextItem(state: RootState): OutboxItem | undefined {
+  if (selectAccessLevel(state) !== 'client') return undefined;
+  return selectOutboxItems(state).find((item) => !item.refusal);
+}
+
+function syncItem(item: OutboxItem): AppThunk {
+  return async (dispatch, getState) => {
+    const accountId = selectAccount(getState())?.id;
+    const { change } = item;
+    const { update, refusal } = await dispatch(sendChange(change));
+    await dispatch(
+      withAccountStorage(accountId, async (storage) => {
+        if (change.type !== 'saveCheckIn' && change.cachedMonth) {
+          await dispatch(loadStoredMonths(storage, [change.cachedMonth]));
+        }
+        await dispatch(updateCache(storage, update));
+        dispatch(writeConfirmed(update));
+        // An edit made during the request replaced the item, and still has to be sent.
+        if (selectOutboxItem(getState(), item.key) !== item) return;
+        await dispatch(
+          refusal ? storeItem(storage, { ...item, refusal }) : removeItem(storage, item.key),
+        );
+      }),
+    );
+  };
+}
+
+/** Stops at the first failure and sets the backoff, whose timer `useStoreLifecycle` runs. */
+export function syncOutbox(): AppThunk {
+  return (dispatch, getState, { enqueueSync }) =>
+    enqueueSync(async () => {
+      for (let item = selectNextItem(getState()); item; item = selectNextItem(getState())) {
+        try {
+          await dispatch(syncItem(item));
+          dispatch(attemptSucceeded());
+        } catch (error) {
+          const failureCount = selectBackoff(getState())?.failureCount ?? 0;
+          const delayMs = computeRetryDelay(failureCount, toApiError(error).retryAfterSeconds);
+          if (selectNextItem(getState())) dispatch(attemptFailed({ key: item.key, delayMs }));
+          return;
+        }
+      }
+    });
+}

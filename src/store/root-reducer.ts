@@ -1,0 +1,23 @@
+import { combineSlices } from '@reduxjs/toolkit';
+
+import { baseApi } from './api/base-api';
+import { clientJournalApi } from './api/client-journal';
+import { checkInDraftSlice } from './check-in-draft';
+import { connectivitySlice } from './connectivity';
+import { journalSlice } from './journal/slice';
+import { outboxSlice } from './outbox/slice';
+import { preferencesSlice } from './preferences';
+import { sessionSlice } from './session/slice';
+import { thoughtDraftSlice } from './thought-draft';
+
+export const rootReducer = combineSlices(
+  connectivitySlice,
+  sessionSlice,
+  preferencesSlice,
+  outboxSlice,
+  journalSlice,
+  checkInDraftSlice,
+  thoughtDraftSlice,
+  baseApi,
+  clientJournalApi,
+);
