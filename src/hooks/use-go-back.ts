@@ -1,8 +1,11 @@
-import { useRouter } from 'expo-router';
+import { useRouter, type Href } from 'expo-router';
 import { useCallback } from 'react';
 
-/** Goes back, or to the home screen when a deep link opened the screen with no history. */
-export function useGoBack(): () => void {
+/** Goes back, or to `fallbackHref` when a deep link opened the screen with no history. */
+export function useGoBack(fallbackHref: Href = '/'): () => void {
   const router = useRouter();
-  return useCallback(() => (router.canGoBack() ? router.back() : router.replace('/')), [router]);
+  return useCallback(
+    () => (router.canGoBack() ? router.back() : router.replace(fallbackHref)),
+    [router, fallbackHref],
+  );
 }

@@ -1,3 +1,4 @@
+import type { Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -23,10 +24,16 @@ export function ScreenHeader({ leading, trailing }: ScreenHeaderProps): ReactNod
   );
 }
 
-/** `close` is for a form that slides over the page. */
-export function BackButton({ kind = 'back' }: { kind?: 'back' | 'close' }): ReactNode {
+interface BackButtonProps {
+  /** `close` is for a form that slides over the page. */
+  kind?: 'back' | 'close';
+  /** Where to go when there is no history. The default is the home screen. */
+  fallbackHref?: Href;
+}
+
+export function BackButton({ kind = 'back', fallbackHref }: BackButtonProps): ReactNode {
   const { t } = useTranslation();
-  const goBack = useGoBack();
+  const goBack = useGoBack(fallbackHref);
   return (
     <IconButton
       icon={kind === 'close' ? 'close' : 'chevron-back'}

@@ -31,33 +31,35 @@ export const access = {
   },
   signIn: {
     title: 'Welcome back',
-    description: 'Sign in with your e-mail and password.',
-    professionalDescription: 'Use the account that was set up for you.',
-    invitationDescription: 'Sign in, and we will take you back to your invitation.',
+    descriptions: {
+      default: 'Sign in with your e-mail and password.',
+      professional: 'Use the account that was set up for you.',
+      invitation: 'Sign in, and we will take you back to your invitation.',
+    },
     submit: 'Sign in',
     forgotPassword: 'Forgot your password?',
     sessionExpiredTitle: 'Your session has ended',
     sessionExpiredMessage:
       'This happens after some time away or a password change. Nothing was lost: anything not sent yet goes as soon as you sign in.',
-    noAccount: 'No account yet? It starts with an invitation from your psychologist.',
-    noProfessionalAccount:
-      'No account yet? Ask whoever runs Entretempo for your clinic to create one.',
+    noAccount: {
+      default: 'No account yet? It starts with an invitation from your psychologist.',
+      professional: 'No account yet? Ask whoever runs Entretempo for your clinic to create one.',
+    },
   },
   code: {
     title: 'Check your e-mail',
+    send: 'Send code',
+    changeEmail: 'Change',
+    changeEmailLabel: 'Change the address',
+    missingTitle: 'No code?',
     resend: 'Send a new code',
     resent: 'A new code is on its way',
   },
   reset: {
     title: 'Forgot your password?',
     description: 'Enter your e-mail and we will send a code to choose a new one.',
-    sendCode: 'Send code',
     sentTo: 'If this address has an account, a code is on its way. It works for 15 minutes.',
-    changeEmail: 'Change',
-    changeEmailLabel: 'Change the address',
     submit: 'Save and sign in',
-    done: 'Password changed',
-    noCodeTitle: 'No code?',
     noCodeMessage:
       'Look in your spam folder. Codes go only to a confirmed address. If none arrives, ask your psychologist or your clinic to have your password reset.',
   },
@@ -133,7 +135,11 @@ export const access = {
       confirmMessage:
         '{{name}} will be able to read all your check-ins and thought logs, including those from before today.',
       confirm: 'Share my journal',
-      done: 'Now shared with {{name}}',
+    },
+    shared: {
+      title: 'Shared with {{name}}',
+      message:
+        'You are linked, and there is nothing more to do. You can stop sharing at any time, in Settings.',
     },
   },
 };

@@ -17,7 +17,6 @@ export const account = {
     title: 'Confirm your e-mail',
     description:
       'We will send a code to this address. Once it is confirmed, you can get back in if you forget your password.',
-    sendCode: 'Send code',
     haveCode: 'I already have a code',
     sentTo: 'Enter the code we sent to this address. It works for 15 minutes.',
     pendingNote: 'Until then, you still sign in with {{email}}.',
@@ -30,7 +29,6 @@ export const account = {
     description: 'We will send a code to the new address. It applies once you confirm it.',
     label: 'New e-mail',
     unchanged: 'This is already your e-mail.',
-    submit: 'Send code',
   },
   password: {
     title: 'Change password',

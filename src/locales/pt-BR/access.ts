@@ -33,34 +33,36 @@ export const access: typeof english = {
   },
   signIn: {
     title: 'Que bom ver você',
-    description: 'Entre com seu e-mail e sua senha.',
-    professionalDescription: 'Use a conta que foi criada para você.',
-    invitationDescription: 'Entre, e levamos você de volta ao convite.',
+    descriptions: {
+      default: 'Entre com seu e-mail e sua senha.',
+      professional: 'Use a conta que foi criada para você.',
+      invitation: 'Entre, e levamos você de volta ao convite.',
+    },
     submit: 'Entrar',
     forgotPassword: 'Esqueceu a senha?',
     sessionExpiredTitle: 'Seu acesso expirou',
     sessionExpiredMessage:
       'Isso acontece depois de um tempo sem usar o app ou de uma troca de senha. Nada se perdeu: o que ainda não foi enviado segue assim que você entrar.',
-    noAccount: 'Ainda não tem conta? Ela começa com um convite de quem atende você.',
-    noProfessionalAccount:
-      'Ainda não tem conta? Peça uma a quem administra o Entretempo na sua clínica.',
+    noAccount: {
+      default: 'Ainda não tem conta? Ela começa com um convite de quem atende você.',
+      professional: 'Ainda não tem conta? Peça uma a quem administra o Entretempo na sua clínica.',
+    },
   },
   code: {
     title: 'Veja seu e-mail',
+    send: 'Enviar código',
+    changeEmail: 'Trocar',
+    changeEmailLabel: 'Trocar o endereço',
+    missingTitle: 'O código não chegou?',
     resend: 'Enviar outro código',
     resent: 'Um novo código está a caminho',
   },
   reset: {
     title: 'Esqueceu a senha?',
     description: 'Digite seu e-mail e enviaremos um código para você criar outra.',
-    sendCode: 'Enviar código',
     sentTo:
       'Se este endereço tiver uma conta, o código já está a caminho. Ele vale por 15 minutos.',
-    changeEmail: 'Trocar',
-    changeEmailLabel: 'Trocar o endereço',
     submit: 'Salvar e entrar',
-    done: 'Senha alterada',
-    noCodeTitle: 'O código não chegou?',
     noCodeMessage:
       'Olhe a caixa de spam. Só enviamos códigos para endereços confirmados. Se nada chegar, peça a quem atende você, ou à sua clínica, que providencie uma nova senha.',
   },
@@ -134,7 +136,11 @@ export const access: typeof english = {
       confirmMessage:
         '{{name}} poderá ler todos os seus check-ins e registros de pensamento, inclusive os de antes de hoje.',
       confirm: 'Compartilhar meu diário',
-      done: 'Agora compartilhado com {{name}}',
+    },
+    shared: {
+      title: 'Compartilhado com {{name}}',
+      message:
+        'O vínculo está ativo, e não falta mais nada. Você pode parar de compartilhar quando quiser, em Ajustes.',
     },
   },
 };

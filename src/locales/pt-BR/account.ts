@@ -19,7 +19,6 @@ export const account: typeof english = {
     title: 'Confirme seu e-mail',
     description:
       'Vamos enviar um código para este endereço. Com ele confirmado, você recupera o acesso se esquecer a senha.',
-    sendCode: 'Enviar código',
     haveCode: 'Já tenho um código',
     sentTo: 'Digite o código que enviamos para este endereço. Ele vale por 15 minutos.',
     pendingNote: 'Até lá, você continua entrando com {{email}}.',
@@ -33,7 +32,6 @@ export const account: typeof english = {
       'Vamos enviar um código ao novo endereço. Ele passa a valer quando você confirmar.',
     label: 'Novo e-mail',
     unchanged: 'Este já é o seu e-mail.',
-    submit: 'Enviar código',
   },
   password: {
     title: 'Trocar senha',

@@ -1,0 +1,73 @@
+import { useRouter, type Href } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SignInLink } from '@/components/access/sign-in-link';
+import { WelcomeHero } from '@/components/access/welcome-hero';
+import { Wordmark } from '@/components/brand/wordmark';
+import { ClientHeader } from '@/components/help/client-header';
+import { Button } from '@/components/ui/button';
+import { Notice } from '@/components/ui/notice';
+import { Screen } from '@/components/ui/screen';
+import { Heading, Text } from '@/components/ui/text';
+import { SPACING } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/use-announcement';
+import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
+import { selectSignOutReason, signOutReasonDismissed } from '@/store/session';
+
+export default function WelcomeScreen(): ReactNode {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const dispatch = useAppDispatch();
+  const isAccountDeleted = useAppSelector(selectSignOutReason) === 'accountDeleted';
+  useAnnouncement(isAccountDeleted ? t('access.welcome.deletedTitle') : undefined);
+
+  function openScreen(href: Href): void {
+    dispatch(signOutReasonDismissed());
+    router.navigate(href);
+  }
+
+  return (
+    <Screen
+      header={<ClientHeader leading={<Wordmark />} />}
+      contentContainerStyle={styles.content}
+      footer={
+        <>
+          <Button
+            label={t('access.welcome.haveInvitation')}
+            onPress={() => openScreen('/invite')}
+          />
+          <Button
+            variant="secondary"
+            label={t('access.welcome.professionalSignIn')}
+            onPress={() => openScreen('/sign-in?intent=professional')}
+          />
+          <View style={styles.signInLink}>
+            <SignInLink onPress={() => openScreen('/sign-in')} />
+          </View>
+        </>
+      }
+    >
+      {isAccountDeleted && (
+        <Notice
+          icon="checkmark-circle"
+          title={t('access.welcome.deletedTitle')}
+          message={t('access.welcome.deletedMessage')}
+        />
+      )}
+      <WelcomeHero />
+      <View style={styles.pitch}>
+        <Heading variant="display">{t('access.welcome.title')}</Heading>
+        <Text color="textSecondary">{t('access.welcome.description')}</Text>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: SPACING.sm, paddingBottom: SPACING.md },
+  pitch: { gap: SPACING.sm, marginTop: SPACING.xs },
+  // The link's touch target is taller than its text and already spaces it.
+  signInLink: { marginVertical: -SPACING.xs },
+});
