@@ -1,0 +1,82 @@
+/** Renders the whole app, with its real store and router, against the in-memory server. */
+import { waitFor } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
+
+import { AppProviders } from '@/components/navigation/app-providers';
+import { initializeTranslations } from '@/locales/i18n';
+import { createAppStore } from '@/store/create-store';
+import { restoreSession, selectAccessLevel, signIn } from '@/store/session';
+import { createMemoryServer, listenOnLoopback, type MemoryServer } from '@test/memory-server';
+
+import { createTestAdapters, type TestAdapters } from './test-adapters';
+
+const openListeners: { close(): Promise<void> }[] = [];
+
+afterEach(async () => {
+  jest.useRealTimers();
+  await Promise.all(openListeners.splice(0).map((listener) => listener.close()));
+});
+
+/** Sets the running clock of the phone and the server. Timers stay real. */
+export function setClock(timestamp: string) {
+  jest.useFakeTimers({
+    now: new Date(timestamp),
+    advanceTimers: true,
+    doNotFake: [
+      'setTimeout',
+      'clearTimeout',
+      'setInterval',
+      'clearInterval',
+      'setImmediate',
+      'clearImmediate',
+      'nextTick',
+      'queueMicrotask',
+      'performance',
+      'hrtime',
+      'requestAnimationFrame',
+      'cancelAnimationFrame',
+    ],
+  });
+}
+
+/** A phone with empty storage that reaches `server` over HTTP until the test ends. */
+export async function createPhone(server: MemoryServer = createMemoryServer()) {
+  const listener = await listenOnLoopback(server);
+  openListeners.push(listener);
+  return createTestAdapters(listener.baseUrl);
+}
+
+/** A phone on which `user` signed in during an earlier launch. */
+export async function createSignedInPhone(
+  server: MemoryServer,
+  { email, password }: { email: string; password: string },
+) {
+  const phone = await createPhone(server);
+  const store = createAppStore(phone);
+  await store.dispatch(restoreSession());
+  await store.dispatch(signIn({ email, password }));
+  return phone;
+}
+
+interface LaunchOptions {
+  /** The deep link that starts the app. */
+  url?: string;
+}
+
+/** Launches the app. To simulate a killed process, `unmount` it and launch on the same phone. */
+export async function renderApp(phone: TestAdapters, { url = '/' }: LaunchOptions = {}) {
+  initializeTranslations();
+  const store = createAppStore(phone);
+  const app = renderRouter('./src/app', {
+    initialUrl: url,
+    wrapper: ({ children }) => (
+      <AppProviders adapters={phone} store={store}>
+        {children}
+      </AppProviders>
+    ),
+  });
+  // renderRouter turns fake timers on, which would stall real HTTP.
+  setClock(new Date().toISOString());
+  await waitFor(() => expect(selectAccessLevel(store.getState())).not.toBe('launching'));
+  return Object.assign(app, { store });
+}
