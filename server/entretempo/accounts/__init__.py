@@ -1,0 +1,1 @@
+"""Users, sessions, passwords, one-time codes, export and deletion."""

@@ -1,0 +1,1 @@
+"""The links that let a psychologist read a client's journal."""

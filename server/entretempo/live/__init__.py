@@ -1,0 +1,1 @@
+"""Socket.IO events that tell a psychologist's app what to refetch."""

@@ -1,0 +1,100 @@
+"""The Socket.IO endpoint: who may connect, and how many at once."""
+
+import logging
+import socket
+import threading
+from collections.abc import Iterable
+from contextlib import suppress
+from urllib.parse import urlsplit
+from wsgiref.types import StartResponse, WSGIApplication, WSGIEnvironment
+
+from flask import Flask, Response, request
+from flask_socketio import ConnectionRefusedError as SocketRefusedError
+from flask_socketio import SocketIO, join_room
+from socketio import RedisManager
+
+from entretempo.accounts.models import Role
+from entretempo.accounts.sessions import authenticate_token
+from entretempo.errors import ApiError, ErrorCode
+from entretempo.settings import REDIS_TIMEOUTS, Settings
+
+AUTHENTICATION_TIMER = "entretempo.authentication_timer"
+MAX_MESSAGE_BYTES = 4096
+
+socketio = SocketIO()
+
+
+class SocketLimiter:
+    """WSGI middleware that keeps sockets, each of which holds a thread, from starving requests."""
+
+    def __init__(self, wsgi_app: WSGIApplication, settings: Settings) -> None:
+        self.wsgi_app = wsgi_app
+        self.slots = threading.Semaphore(settings.socket_threads)
+        self.authentication_timeout = settings.socket_authentication_timeout
+
+    def __call__(self, environ: WSGIEnvironment, start_response: StartResponse) -> Iterable[bytes]:
+        if not environ["PATH_INFO"].startswith("/socket.io"):
+            return self.wsgi_app(environ, start_response)
+        if not self.slots.acquire(blocking=False):
+            body = ApiError(ErrorCode.SERVICE_UNAVAILABLE).body.model_dump_json(exclude_none=True)
+            return Response(body, 503, mimetype="application/json")(environ, start_response)
+
+        timer = threading.Timer(self.authentication_timeout, close_connection, [environ])
+        environ[AUTHENTICATION_TIMER] = timer
+        timer.start()
+        try:
+            return self.wsgi_app(environ, start_response)
+        finally:
+            timer.cancel()
+            self.slots.release()
+
+
+def close_connection(environ: WSGIEnvironment) -> None:
+    """Close at the TCP level, because a peer can ignore a WebSocket close frame."""
+    connection: socket.socket = environ.get("gunicorn.socket") or environ["werkzeug.socket"]
+    with suppress(OSError):
+        connection.shutdown(socket.SHUT_RDWR)
+
+
+def init_sockets(app: Flask, settings: Settings) -> None:
+    public_url = urlsplit(str(settings.public_base_url))
+    allowed_origins = {
+        f"{public_url.scheme}://{public_url.netloc}",
+        *settings.socket_allowed_origins,
+    }
+
+    def is_allowed_origin(origin: str | None, environ: WSGIEnvironment) -> bool:
+        # Native clients send the address they connect to. A TLS proxy changes its scheme.
+        host = (origin or "").partition("://")[2]
+        return origin in allowed_origins or host == environ.get("HTTP_HOST")
+
+    socketio.init_app(
+        app,
+        async_mode="threading",
+        transports=["websocket"],
+        cors_allowed_origins=is_allowed_origin,
+        max_http_buffer_size=MAX_MESSAGE_BYTES,
+        manage_session=False,
+        client_manager=RedisManager(
+            settings.redis_url,
+            channel=f"{settings.redis_key_prefix}:events",
+            redis_options=dict(REDIS_TIMEOUTS),
+        ),
+        # Without loggers, both libraries add handlers that bypass the redacting formatter.
+        logger=logging.getLogger("socketio"),
+        engineio_logger=logging.getLogger("engineio"),
+    )
+    app.wsgi_app = SocketLimiter(app.wsgi_app, settings)  # type: ignore[method-assign]
+
+
+@socketio.on("connect")
+def authenticate_socket(auth: object = None) -> None:
+    token = auth.get("token") if isinstance(auth, dict) else None
+    try:
+        caller = authenticate_token(token if isinstance(token, str) else "")
+    except ApiError as error:
+        raise SocketRefusedError(error.body.code) from None
+    if caller.role is not Role.PSYCHOLOGIST:
+        raise SocketRefusedError(ErrorCode.ACCESS_DENIED)
+    request.environ[AUTHENTICATION_TIMER].cancel()
+    join_room(str(caller.session_id))

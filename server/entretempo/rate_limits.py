@@ -1,0 +1,111 @@
+"""Limits on wrong passwords, wrong codes and outgoing mail, per account and per network address."""
+
+import ipaddress
+import math
+import time
+from collections.abc import Callable
+from contextlib import suppress
+from typing import ParamSpec, TypeVar
+
+import limits
+from flask import Flask, Response, request
+from flask_limiter import Limiter
+from redis import RedisError
+
+from entretempo.encryption import compute_keyed_hash
+from entretempo.errors import ErrorCode
+from entretempo.settings import REDIS_TIMEOUTS, Settings
+
+P = ParamSpec("P")
+R = TypeVar("R")
+Decorator = Callable[[Callable[P, R]], Callable[P, R]]
+
+ACCOUNT_GUESS_LIMIT = "10 per 15 minutes"
+# Mobile carriers put many phones behind one address.
+ADDRESS_GUESS_LIMIT = "100 per 15 minutes"
+ACCOUNT_MAIL_LIMIT = "5 per hour"
+ADDRESS_MAIL_LIMIT = "100 per hour"
+
+WRONG_GUESS_CODES = frozenset(
+    {
+        ErrorCode.INVALID_CREDENTIALS,
+        ErrorCode.VERIFICATION_CODE_INVALID,
+        ErrorCode.INVITATION_INVALID,
+    }
+)
+
+
+def get_address_key() -> str:
+    """Identify the caller's network. An IPv6 subscriber controls a whole /64."""
+    address = request.remote_addr or ""
+    with suppress(ipaddress.AddressValueError):
+        parsed = ipaddress.IPv6Address(address)
+        address = str(parsed.ipv4_mapped or ipaddress.IPv6Network((int(parsed), 64), strict=False))
+    return compute_keyed_hash("rate_limit", address)
+
+
+def get_account_key(email: str) -> str:
+    return compute_keyed_hash("rate_limit", email)
+
+
+limiter = Limiter(get_address_key, in_memory_fallback_enabled=True, swallow_errors=True)
+
+
+def init_rate_limits(app: Flask, settings: Settings) -> None:
+    app.config["RATELIMIT_STORAGE_URI"] = settings.redis_url
+    app.config["RATELIMIT_STORAGE_OPTIONS"] = {
+        **REDIS_TIMEOUTS,
+        "key_prefix": f"{settings.redis_key_prefix}:limits",
+    }
+    limiter.init_app(app)
+
+
+def is_wrong_guess(response: Response) -> bool:
+    if response.status_code < 400:
+        return False
+    code = response.get_json()["code"]
+    # Repeating a redeem checks a password, and answers a wrong one with invitation_used.
+    is_failed_repeat = request.endpoint == "invitations.redeem_invitation"
+    return code in WRONG_GUESS_CODES or (is_failed_repeat and code == ErrorCode.INVITATION_USED)
+
+
+def is_success(response: Response) -> bool:
+    return response.status_code < 400
+
+
+limit_address_guesses = limiter.shared_limit(
+    ADDRESS_GUESS_LIMIT, scope="guesses", deduct_when=is_wrong_guess
+)
+
+
+def limit_guesses(scope: str, get_email: Callable[[], str]) -> Decorator[P, R]:
+    """Count wrong guesses. Passwords and codes have a `scope` each, so a reset stays possible."""
+    limit_account = limiter.shared_limit(
+        ACCOUNT_GUESS_LIMIT,
+        scope=scope,
+        key_func=lambda: get_account_key(get_email()),
+        deduct_when=is_wrong_guess,
+    )
+    return lambda view: limit_address_guesses(limit_account(view))
+
+
+def limit_mail(get_email: Callable[[], str]) -> Decorator[P, R]:
+    limit_address = limiter.shared_limit(ADDRESS_MAIL_LIMIT, scope="mail", deduct_when=is_success)
+    limit_account = limiter.shared_limit(
+        ACCOUNT_MAIL_LIMIT,
+        scope="mail",
+        key_func=lambda: get_account_key(get_email()),
+        deduct_when=is_success,
+    )
+    return lambda view: limit_address(limit_account(view))
+
+
+def clear_password_guesses(email: str) -> None:
+    """Let someone who used up their guesses sign in as soon as they have reset the password."""
+    with suppress(RedisError):
+        limiter.limiter.clear(limits.parse(ACCOUNT_GUESS_LIMIT), get_account_key(email), "password")
+
+
+def get_retry_seconds() -> int:
+    breached_limit = limiter.current_limit
+    return max(1, math.ceil(breached_limit.reset_at - time.time())) if breached_limit else 1

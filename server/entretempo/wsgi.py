@@ -1,0 +1,5 @@
+"""The entry point for gunicorn."""
+
+from entretempo import create_app
+
+app = create_app()
