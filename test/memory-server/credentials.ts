@@ -1,26 +1,16 @@
-/** Password checks with their rate limit, and one-time codes. */
+/** Passwords and one-time codes. */
 import { randomInt } from 'node:crypto';
 
-import { findUserByEmail } from './accounts';
+import { endSessions, findUserByEmail } from './accounts';
 import { ApiError } from './messages';
-import type { Transaction, UserRow, VerificationCodeRow } from './state';
+import { assertBelowLimit, countAttempt } from './rate-limits';
+import type { State, Transaction, UserRow, VerificationCodeRow } from './state';
 import { MINUTE_MS } from './time';
 
 type Purpose = VerificationCodeRow['purpose'];
 
-const RATE_LIMIT_WINDOW_MS = 15 * MINUTE_MS;
-const MAX_FAILED_ATTEMPTS = 10;
 const CODE_LIFETIME_MS = 15 * MINUTE_MS;
 const MAX_CODE_ATTEMPTS = 5;
-
-function assertBelowRateLimit({ state, now }: Transaction, email: string): void {
-  const limitingAttempt = state.failedAttempts
-    .filter((attempt) => attempt.email === email && attempt.failedAt > now - RATE_LIMIT_WINDOW_MS)
-    .at(-MAX_FAILED_ATTEMPTS);
-  if (!limitingAttempt) return;
-  const remainingMs = limitingAttempt.failedAt + RATE_LIMIT_WINDOW_MS - now;
-  throw new ApiError('rate_limited', { retryAfterSeconds: Math.ceil(remainingMs / 1000) });
-}
 
 /** `failureStatus` is 403 for a signed-in caller, to whom a 401 would mean an expired session. */
 export function verifyPassword(
@@ -28,22 +18,40 @@ export function verifyPassword(
   { email, password }: { email: string; password: string },
   failureStatus: 401 | 403,
 ): UserRow {
-  const { state, now } = transaction;
-  assertBelowRateLimit(transaction, email);
-  const user = findUserByEmail(state, email);
+  assertBelowLimit(transaction, email, 'wrong_password');
+  const user = findUserByEmail(transaction.state, email);
   if (user?.password === password) return user;
-  state.failedAttempts.push({ email, failedAt: now });
+  countAttempt(transaction, email, 'wrong_password');
   throw new ApiError('invalid_credentials', { status: failureStatus });
 }
 
-/** Mails a new code, which replaces the user's earlier one of the same `purpose`. */
-export function mailCode({ state, now }: Transaction, user: UserRow, purpose: Purpose): void {
+export function replacePassword(state: State, user: UserRow, password: string): void {
+  user.password = password;
+  user.pendingEmail = null;
+  state.verificationCodes = state.verificationCodes.filter(({ userId }) => userId !== user.id);
+  endSessions(state, user.id);
+}
+
+function getCodeRecipient(user: UserRow, purpose: Purpose): string | null {
+  if (purpose === 'password_reset') return user.emailConfirmed ? user.email : null;
+  return user.pendingEmail ?? (user.emailConfirmed ? null : user.email);
+}
+
+/** Replaces the code of the account of `email`, and mails it if an address may receive it. */
+export function requestCode(transaction: Transaction, email: string, purpose: Purpose): void {
+  const { state, now } = transaction;
+  assertBelowLimit(transaction, email, 'mail');
+  countAttempt(transaction, email, 'mail');
+  const user = findUserByEmail(state, email);
+  if (!user) return;
+  state.verificationCodes = state.verificationCodes.filter(
+    (row) => row.userId !== user.id || row.purpose !== purpose,
+  );
+  const recipient = getCodeRecipient(user, purpose);
+  if (!recipient) return;
   const code = String(randomInt(10 ** 8)).padStart(8, '0');
-  state.verificationCodes = [
-    ...state.verificationCodes.filter((row) => row.userId !== user.id || row.purpose !== purpose),
-    { userId: user.id, purpose, code, expiresAt: now + CODE_LIFETIME_MS, attemptCount: 0 },
-  ];
-  const recipient = purpose === 'password_reset' ? user.email : (user.pendingEmail ?? user.email);
+  const expiresAt = now + CODE_LIFETIME_MS;
+  state.verificationCodes.push({ userId: user.id, purpose, code, expiresAt, attemptCount: 0 });
   state.mails.push({ recipient, code });
 }
 
@@ -53,7 +61,7 @@ export function consumeCode(
   purpose: Purpose,
 ): UserRow {
   const { state, now } = transaction;
-  assertBelowRateLimit(transaction, email);
+  assertBelowLimit(transaction, email, 'wrong_code');
   const user = findUserByEmail(state, email);
   const row = state.verificationCodes.find(
     (candidate) => candidate.userId === user?.id && candidate.purpose === purpose,
@@ -65,6 +73,6 @@ export function consumeCode(
       return user;
     }
   }
-  state.failedAttempts.push({ email, failedAt: now });
+  countAttempt(transaction, email, 'wrong_code');
   throw new ApiError('verification_code_invalid');
 }

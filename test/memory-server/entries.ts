@@ -33,22 +33,21 @@ export function assertPlausibleClock(
   }
 }
 
-export function createEntryRow<Entry>(
-  state: State,
-  clientId: string,
-  entry: Entry,
-): EntryRow<Entry> {
+/** Returns the `writeNumber` of a new write. */
+export function countWrite(state: State): number {
   state.writeCount += 1;
-  return { clientId, entry, writeNumber: state.writeCount };
+  return state.writeCount;
 }
 
 /** Applies `changes` if their `updatedAt` is later than the row's, and returns the winner. */
 export function applyLatestWrite<Entry extends { updatedAt: string }>(
+  state: State,
   row: EntryRow<Entry>,
   changes: Partial<Entry> & { updatedAt: string },
 ): Entry {
   if (Date.parse(changes.updatedAt) > Date.parse(row.entry.updatedAt)) {
     row.entry = { ...row.entry, ...changes };
+    row.writeNumber = countWrite(state);
   }
   return row.entry;
 }

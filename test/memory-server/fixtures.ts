@@ -112,6 +112,7 @@ export function createFixtures(state: State, getTime: () => number) {
         situation: 'Team meeting',
         automaticThought: 'They will think I am not prepared',
         emotions: [{ emotion: 'anxiety', intensity: 4 }],
+        restructured: false,
         updatedAt: occurredAt,
         ...input,
       });

@@ -25,6 +25,12 @@ export interface VerificationCodeRow {
   attemptCount: number;
 }
 
+export interface LimitedAttemptRow {
+  email: string;
+  scope: 'wrong_password' | 'wrong_code' | 'mail';
+  expiresAt: number;
+}
+
 export interface InvitationRow {
   id: string;
   code: string;
@@ -43,7 +49,9 @@ export interface CareLinkRow {
   alias: string | null;
   createdAt: number;
   endedAt: number | null;
-  /** `State.writeCount` when the psychologist last opened the client. */
+  /** Of the link's creation or end. */
+  writeNumber: number;
+  /** Entries with a higher `writeNumber` are new to the psychologist. */
   viewedWriteCount: number;
 }
 
@@ -57,7 +65,6 @@ export interface ConsentRow {
 export interface EntryRow<Entry> {
   clientId: string;
   entry: Entry;
-  /** Orders arrivals, which timestamps cannot do under a frozen clock. */
   writeNumber: number;
 }
 
@@ -68,7 +75,7 @@ export interface State {
   deletedUserIds: Set<string>;
   sessions: SessionRow[];
   verificationCodes: VerificationCodeRow[];
-  failedAttempts: { email: string; failedAt: number }[];
+  limitedAttempts: LimitedAttemptRow[];
   mails: { recipient: string; code: string }[];
   invitations: InvitationRow[];
   careLinks: CareLinkRow[];
@@ -77,6 +84,7 @@ export interface State {
   checkIns: EntryRow<CheckIn>[];
   thoughtLogs: EntryRow<ThoughtLog>[];
   thoughtLogTombstones: { id: string; clientId: string }[];
+  /** The latest `writeNumber`. It orders writes, which timestamps cannot under a frozen clock. */
   writeCount: number;
 }
 
@@ -104,7 +112,7 @@ export function createState(): State {
     deletedUserIds: new Set(),
     sessions: [],
     verificationCodes: [],
-    failedAttempts: [],
+    limitedAttempts: [],
     mails: [],
     invitations: [],
     careLinks: [],

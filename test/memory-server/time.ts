@@ -2,12 +2,18 @@ export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
+/** `utcOffset` is a suffix such as `-03:00`. The API always writes milliseconds, and never `Z`. */
+export function formatTimestamp(time: number, utcOffset: string): string {
+  const offsetMs = -Date.parse(`1970-01-01T00:00:00${utcOffset}`);
+  return new Date(time + offsetMs).toISOString().replace('Z', utcOffset);
+}
+
 export function formatUtcTimestamp(time: number): string {
-  return new Date(time).toISOString();
+  return formatTimestamp(time, '+00:00');
 }
 
 export function formatSaoPauloTimestamp(time: number): string {
-  return formatUtcTimestamp(time - 3 * HOUR_MS).replace('Z', '-03:00');
+  return formatTimestamp(time, '-03:00');
 }
 
 /** Returns the date of an ISO 8601 `timestamp` in its own UTC offset. */

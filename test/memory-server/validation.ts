@@ -1,5 +1,6 @@
 /** Field parsers. Each returns the clean value or throws the reason that the API reports. */
 import { ApiError } from './messages';
+import { formatTimestamp } from './time';
 
 type FieldParser<Value> = (value: unknown) => Value;
 type FieldParsers = Record<string, FieldParser<unknown>>;
@@ -57,8 +58,17 @@ export function parseRequiredText(value: unknown, maxLength: number): string {
   return text;
 }
 
+/** Returns a name on one line, with single spaces and none around it. */
+export function parseLabel(value: unknown): string {
+  return parseString(value).trim().replace(/\s+/g, ' ');
+}
+
 export function parseAlias(value: unknown): string | null {
-  return parseOptionalText(parseString(value ?? '').trim(), 40);
+  return parseOptionalText(parseLabel(value ?? ''), 40);
+}
+
+export function parseVerificationCode(value: unknown): string {
+  return parseString(value).replace(/\D/g, '');
 }
 
 export function parseMatch(value: unknown, pattern: RegExp): string {
@@ -104,5 +114,5 @@ export function parseDay(value: unknown): string {
 export function parseTimestamp(value: unknown): string {
   const timestamp = parseMatch(value, /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(\.\d+)?(Z|[+-]\d\d:\d\d)$/);
   assertValid(timestamp, !Number.isNaN(Date.parse(timestamp)));
-  return timestamp;
+  return formatTimestamp(Date.parse(timestamp), timestamp.replace('Z', '+00:00').slice(-6));
 }

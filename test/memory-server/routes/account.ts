@@ -2,22 +2,24 @@ import { requireRole, requireUser } from '../access';
 import {
   assertEmailAvailable,
   deleteClient,
-  endSessions,
   getLinkStatus,
   getUser,
   serializeAccount,
   startSession,
 } from '../accounts';
-import { consumeCode, mailCode, verifyPassword } from '../credentials';
+import { consumeCode, replacePassword, requestCode, verifyPassword } from '../credentials';
 import { listEntries } from '../entries';
 import { NO_CONTENT, type Routes } from '../messages';
+import { assertBelowLimit } from '../rate-limits';
 import { formatUtcTimestamp } from '../time';
 import {
   parseEmail,
   parseFields,
+  parseLabel,
   parseNewPassword,
   parseRequiredText,
   parseString,
+  parseVerificationCode,
 } from '../validation';
 import { listAcceptedConsents } from './consents';
 
@@ -30,7 +32,7 @@ export const accountRoutes: Routes = {
   'PATCH /account': (context) => {
     const psychologist = requireRole(context, 'psychologist');
     psychologist.displayName = parseFields(context.body, {
-      displayName: (value) => parseRequiredText(parseString(value).trim(), 80),
+      displayName: (value) => parseRequiredText(parseLabel(value), 80),
     }).displayName;
     return { status: 200, body: serializeAccount(context.state, psychologist) };
   },
@@ -42,8 +44,7 @@ export const accountRoutes: Routes = {
       newPassword: parseNewPassword,
     });
     verifyPassword(context, { email: user.email, password: currentPassword }, 403);
-    user.password = newPassword;
-    endSessions(context.state, user.id);
+    replacePassword(context.state, user, newPassword);
     return { status: 200, body: startSession(context, user) };
   },
 
@@ -55,19 +56,22 @@ export const accountRoutes: Routes = {
     });
     verifyPassword(context, { email: user.email, password }, 403);
     assertEmailAvailable(context.state, email, user.id);
-    user.pendingEmail = email;
-    mailCode(context, user, 'email_confirmation');
+    assertBelowLimit(context, user.email, 'mail');
+    user.pendingEmail = email === user.email ? null : email;
+    requestCode(context, user.email, 'email_confirmation');
     return { status: 200, body: serializeAccount(context.state, user) };
   },
 
   'POST /account/email/code': (context) => {
-    mailCode(context, requireUser(context), 'email_confirmation');
+    requestCode(context, requireUser(context).email, 'email_confirmation');
     return NO_CONTENT;
   },
 
   'POST /account/email/confirm': (context) => {
     const user = requireUser(context);
-    const { verificationCode } = parseFields(context.body, { verificationCode: parseString });
+    const { verificationCode } = parseFields(context.body, {
+      verificationCode: parseVerificationCode,
+    });
     consumeCode(context, { email: user.email, verificationCode }, 'email_confirmation');
     const email = user.pendingEmail ?? user.email;
     assertEmailAvailable(context.state, email, user.id);
@@ -86,7 +90,8 @@ export const accountRoutes: Routes = {
         psychologistName: getUser(state, link.psychologistId).displayName,
         createdAt: formatUtcTimestamp(link.createdAt),
         endedAt: link.endedAt === null ? null : formatUtcTimestamp(link.endedAt),
-      }));
+      }))
+      .reverse();
     return {
       status: 200,
       headers: { 'content-disposition': 'attachment; filename=entretempo.json' },

@@ -1,14 +1,15 @@
 import { requireSession, requireUser } from '../access';
-import {
-  endSessions,
-  findUserByEmail,
-  serializeAccount,
-  SESSION_LIFETIMES_MS,
-  startSession,
-} from '../accounts';
-import { consumeCode, mailCode, verifyPassword } from '../credentials';
+import { serializeAccount, SESSION_LIFETIMES_MS, startSession } from '../accounts';
+import { consumeCode, replacePassword, requestCode, verifyPassword } from '../credentials';
 import { NO_CONTENT, type Routes } from '../messages';
-import { parseEmail, parseFields, parseNewPassword, parseString } from '../validation';
+import { clearAttempts } from '../rate-limits';
+import {
+  parseEmail,
+  parseFields,
+  parseNewPassword,
+  parseString,
+  parseVerificationCode,
+} from '../validation';
 
 export const authRoutes: Routes = {
   'POST /auth/login': (context) => {
@@ -32,20 +33,19 @@ export const authRoutes: Routes = {
 
   'POST /auth/password-reset': (context) => {
     const { email } = parseFields(context.body, { email: parseEmail });
-    const user = findUserByEmail(context.state, email);
-    if (user?.emailConfirmed) mailCode(context, user, 'password_reset');
+    requestCode(context, email, 'password_reset');
     return NO_CONTENT;
   },
 
   'POST /auth/password-reset/confirm': (context) => {
     const input = parseFields(context.body, {
       email: parseEmail,
-      verificationCode: parseString,
+      verificationCode: parseVerificationCode,
       password: parseNewPassword,
     });
     const user = consumeCode(context, input, 'password_reset');
-    user.password = input.password;
-    endSessions(context.state, user.id);
+    replacePassword(context.state, user, input.password);
+    clearAttempts(context.state, user.email, 'wrong_password');
     return NO_CONTENT;
   },
 };

@@ -6,7 +6,7 @@ import { requireConsentedClient, requireReadableClientId } from '../access';
 import {
   applyLatestWrite,
   assertPlausibleClock,
-  createEntryRow,
+  countWrite,
   listEntries,
   parseEmotion,
   parseIntensity,
@@ -43,9 +43,9 @@ export function upsertCheckIn(
   const storedRow = state.checkIns.find(
     (row) => row.clientId === clientId && row.entry.day === fields.day,
   );
-  if (storedRow) return applyLatestWrite(storedRow, fields);
+  if (storedRow) return applyLatestWrite(state, storedRow, fields);
   const checkIn = { ...fields, id: randomUUID(), createdAt: formatUtcTimestamp(now) };
-  state.checkIns.push(createEntryRow(state, clientId, checkIn));
+  state.checkIns.push({ clientId, entry: checkIn, writeNumber: countWrite(state) });
   return checkIn;
 }
 

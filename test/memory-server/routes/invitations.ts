@@ -11,6 +11,7 @@ import {
   serializeAccount,
   startSession,
 } from '../accounts';
+import { countWrite } from '../entries';
 import { ApiError, NO_CONTENT, type RequestContext, type Routes } from '../messages';
 import type { CareLinkRow, InvitationRow, Transaction } from '../state';
 import { DAY_MS, formatUtcTimestamp } from '../time';
@@ -25,7 +26,7 @@ export function insertInvitation(
 ): InvitationRow {
   const invitation: InvitationRow = {
     id: randomUUID(),
-    code: randomBytes(24).toString('base64url'),
+    code: randomBytes(16).toString('hex'),
     psychologistId,
     alias,
     status: 'pending',
@@ -51,7 +52,8 @@ export function redeemInvitation(
     alias: invitation.alias,
     createdAt: now,
     endedAt: null,
-    viewedWriteCount: 0,
+    writeNumber: countWrite(state),
+    viewedWriteCount: state.writeCount,
   };
   state.careLinks.push(link);
   return link;
@@ -136,11 +138,15 @@ export const invitationRoutes: Routes = {
   'POST /invitations/{code}/accept': (context) => {
     const client = requireConsentedClient(context);
     const invitation = getInvitationByCode(context);
-    assertRedeemable(invitation, context.now);
-    if (findLatestLink(context.state, client.id)?.endedAt === null) {
-      throw new ApiError('link_exists');
+    const link = findLatestLink(context.state, client.id);
+    const linkedPsychologistId = link?.endedAt === null ? link.psychologistId : null;
+    const isRepeat =
+      invitation.redeemedBy === client.id && invitation.psychologistId === linkedPsychologistId;
+    if (!isRepeat) {
+      assertRedeemable(invitation, context.now);
+      if (linkedPsychologistId) throw new ApiError('link_exists');
+      redeemInvitation(context, invitation, client.id);
     }
-    redeemInvitation(context, invitation, client.id);
     return { status: 200, body: serializeAccount(context.state, client) };
   },
 };

@@ -5,7 +5,7 @@ import {
   applyLatestWrite,
   assertPlausibleClock,
   CLOCK_TOLERANCE_MS,
-  createEntryRow,
+  countWrite,
   listEntries,
   parseEmotion,
   parseIntensity,
@@ -53,12 +53,12 @@ export function parseThoughtLog(body: unknown): ThoughtLogFields {
     emotions: parseEmotionRatings,
     bodyReactions: (value) => parseOptionalAnswer(value) ?? '',
     behaviour: (value) => parseOptionalAnswer(value) ?? '',
-    restructured: (value) => parseBoolean(value ?? false),
+    restructured: parseBoolean,
     evidenceFor: parseOptionalAnswer,
     evidenceAgainst: parseOptionalAnswer,
     alternativeReading: parseOptionalAnswer,
     flaggedForSession: (value) => parseBoolean(value ?? false),
-    updatedAt: parseTimestamp,
+    updatedAt: (value) => formatUtcTimestamp(Date.parse(parseTimestamp(value))),
   });
   if (fields.restructured && fields.alternativeReading === null) {
     throw new ApiError('validation_failed', { fields: { alternativeReading: 'required' } });
@@ -72,7 +72,7 @@ export function insertThoughtLog(
   fields: ThoughtLogFields,
 ): ThoughtLog {
   const thoughtLog = { ...fields, createdAt: formatUtcTimestamp(now) };
-  state.thoughtLogs.push(createEntryRow(state, clientId, thoughtLog));
+  state.thoughtLogs.push({ clientId, entry: thoughtLog, writeNumber: countWrite(state) });
   return thoughtLog;
 }
 
@@ -113,7 +113,7 @@ export const thoughtLogRoutes: Routes = {
     const row = context.state.thoughtLogs.find(({ entry }) => entry.id === fields.id);
     if (!row) return { status: 201, body: insertThoughtLog(context, client.id, fields) };
     if (row.clientId !== client.id) throw new ApiError('access_denied');
-    return { status: 200, body: applyLatestWrite(row, fields) };
+    return { status: 200, body: applyLatestWrite(context.state, row, fields) };
   },
 
   'PUT /thoughtlogs/{id}': (context) => {
@@ -122,7 +122,10 @@ export const thoughtLogRoutes: Routes = {
     if (fields.id !== context.pathParameter) {
       throw new ApiError('validation_failed', { fields: { id: 'invalid' } });
     }
-    return { status: 200, body: applyLatestWrite(getOwnRow(context, client.id), fields) };
+    return {
+      status: 200,
+      body: applyLatestWrite(context.state, getOwnRow(context, client.id), fields),
+    };
   },
 
   'DELETE /thoughtlogs/{id}': (context) => {
