@@ -1,1 +1,55 @@
-export const sync = {};
+export const sync = {
+  pending: 'Pending sync',
+  refused: 'Not sent',
+  actionFailed: 'The phone could not store this change. Free up some space and try again.',
+  refusal: {
+    title: 'This could not be sent',
+    clockSkew:
+      'The phone’s date or time was wrong when this was saved. We can correct it and send it. It also helps to set the phone’s clock to automatic.',
+    deletedElsewhere:
+      'This thought log was deleted on another phone. You can keep your text as a new one.',
+    rejected: '{{reason}} It is still on this phone.',
+    correctClock: 'Correct the date',
+    saveAsNew: 'Save as new',
+    savedAsNew: 'Saved as a new thought log',
+    discard: 'Discard',
+  },
+  discard: {
+    entryTitle: 'Discard what was not sent?',
+    entryMessage:
+      'This version is only on this phone and will be lost for good. Anything sent before stays as it is.',
+    entryConfirm: 'Discard for good',
+    deletionTitle: 'Give up deleting it?',
+    deletionMessage: 'The thought log stays in your journal.',
+    deletionConfirm: 'Keep the thought log',
+    done: 'Discarded',
+  },
+  correction: {
+    title: 'Is this the right date?',
+    message: 'By the correct clock, this entry belongs to:',
+    replaces: 'That day already has a check-in. Sending this one replaces it.',
+    replacedTitle: 'Will be replaced',
+    confirm: 'Send with this date',
+    confirmReplacement: 'Replace and send',
+    done: 'Date corrected to {{date}}',
+  },
+  summary: {
+    refused_one: '{{count}} entry could not be sent',
+    refused_other: '{{count}} entries could not be sent',
+    refusedDescription: 'See why and choose what to do',
+    pending_one: '{{count}} entry is waiting to be sent',
+    pending_other: '{{count}} entries are waiting to be sent',
+    pendingDescription: 'Safe on this phone until then',
+  },
+  unsent: {
+    title: 'Not sent yet',
+    description: 'These are safe on this phone, but not in your account yet.',
+    offline: 'You are offline. Waiting entries are sent when the connection returns.',
+    unreachable: 'The service cannot be reached right now. We keep trying by ourselves.',
+    sendNow: 'Send now',
+    deletion: 'Deletion of a thought log',
+    emptyTitle: 'Nothing is waiting',
+    emptyMessage: 'Your journal is up to date.',
+    backToToday: 'Back to Today',
+  },
+};

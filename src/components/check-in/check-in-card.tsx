@@ -1,0 +1,86 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { EmotionGlyph } from '@/components/emotion/emotion-glyph';
+import { Card } from '@/components/ui/card';
+import { Text } from '@/components/ui/text';
+import { SPACING } from '@/constants/theme';
+import { getClockTime } from '@/domain/days';
+import { useTheme } from '@/hooks/use-theme';
+import type { CheckInInput } from '@/types/api';
+
+import { IntensityMeter } from './intensity-meter';
+
+const APPEARANCES = {
+  compact: { glyphSize: 52, nameVariant: 'heading' },
+  large: { glyphSize: 88, nameVariant: 'title' },
+} as const;
+
+interface CheckInCardProps {
+  checkIn: Pick<CheckInInput, 'emotion' | 'intensity' | 'note' | 'updatedAt'>;
+  /** Precedes the clock time at which the client saved the check-in. */
+  title: string;
+  size?: keyof typeof APPEARANCES;
+  badge?: ReactNode;
+  /** A compact button, shown beside or under the note. */
+  action?: ReactNode;
+}
+
+/** One check-in on its emotion's colour. */
+export function CheckInCard({
+  checkIn: { emotion, intensity, note, updatedAt },
+  title,
+  size = 'compact',
+  badge,
+  action,
+}: CheckInCardProps): ReactNode {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const { glyphSize, nameVariant } = APPEARANCES[size];
+
+  return (
+    <Card style={{ backgroundColor: theme.emotions[emotion].fills[0] }}>
+      <View style={styles.header}>
+        <Text variant="smallBold" color="textSecondary" style={styles.flexible}>
+          {`${title} · ${getClockTime(updatedAt)}`}
+        </Text>
+        {badge}
+      </View>
+      <View style={styles.summary}>
+        <EmotionGlyph emotion={emotion} size={glyphSize} />
+        <View style={styles.rating}>
+          <Text variant={nameVariant}>{t(`emotions.names.${emotion}`)}</Text>
+          <IntensityMeter emotion={emotion} intensity={intensity} />
+        </View>
+      </View>
+      {note || action ? (
+        <View style={styles.footer}>
+          {note ? (
+            <Text selectable style={styles.flexible}>
+              {note}
+            </Text>
+          ) : null}
+          {action ? <View style={styles.action}>{action}</View> : null}
+        </View>
+      ) : null}
+    </Card>
+  );
+}
+
+// Each row wraps, so that large text moves to a line of its own before a word breaks.
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    // The badge's height, so that the card does not move when the badge comes or goes.
+    minHeight: 24,
+  },
+  summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.lg },
+  rating: { flexGrow: 1, flexShrink: 1, gap: 2 },
+  footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.md },
+  flexible: { flexGrow: 1, flexShrink: 1 },
+  action: { marginLeft: 'auto' },
+});

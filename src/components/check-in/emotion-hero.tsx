@@ -1,0 +1,93 @@
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+
+import { Logo } from '@/components/brand/logo';
+import { EmotionGlyph } from '@/components/emotion/emotion-glyph';
+import { Heading, Text } from '@/components/ui/text';
+import { DURATION_MS, RADIUS, SPACING } from '@/constants/theme';
+import { useDateFormat } from '@/hooks/use-date-format';
+import { useTheme } from '@/hooks/use-theme';
+import type { Emotion } from '@/types/api';
+
+/** Below this window height the picture sits beside the title, so the slider needs no scrolling. */
+const MIN_STACKED_HEIGHT = 720;
+const INITIAL_SCALE = 0.6;
+
+interface EmotionHeroProps {
+  emotion: Emotion | null;
+  intensity: number | null;
+  /** The day that Save would write to. */
+  day: string;
+}
+
+/** The top of the check-in form: the chosen emotion, which grows with its intensity, and the day. */
+export function EmotionHero({ emotion, intensity, day }: EmotionHeroProps): ReactNode {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const formatDate = useDateFormat();
+  const isStacked = useWindowDimensions().height >= MIN_STACKED_HEIGHT;
+  const diameter = isStacked ? 132 : 60;
+  const backgroundColor = emotion ? theme.emotions[emotion].fills[0] : theme.primaryContainer;
+
+  return (
+    <View style={isStacked ? styles.stacked : styles.inline}>
+      <View style={[styles.disc, { width: diameter, height: diameter, backgroundColor }]}>
+        {emotion ? (
+          <ScaledGlyph
+            key={emotion}
+            emotion={emotion}
+            intensity={intensity}
+            size={diameter * 0.72}
+          />
+        ) : (
+          <Logo size={diameter * 0.56} />
+        )}
+      </View>
+      <View style={styles.labels}>
+        <Heading
+          variant={isStacked && emotion ? 'title' : 'heading'}
+          centered={isStacked}
+          style={isStacked && styles.title}
+        >
+          {emotion ? t(`emotions.names.${emotion}`) : t('checkIn.question')}
+        </Heading>
+        <Text variant="small" color="textSecondary" centered={isStacked}>
+          {formatDate(day, 'weekdayDayMonth')}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+interface ScaledGlyphProps {
+  emotion: Emotion;
+  intensity: number | null;
+  size: number;
+}
+
+function ScaledGlyph({ emotion, intensity, size }: ScaledGlyphProps): ReactNode {
+  const targetScale = intensity === null ? 1 : 0.79 + intensity * 0.07;
+  const scale = useSharedValue(INITIAL_SCALE);
+  const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+
+  useEffect(() => {
+    scale.set(withTiming(targetScale, { duration: DURATION_MS.transition }));
+  }, [scale, targetScale]);
+
+  return (
+    <Animated.View style={scaleStyle}>
+      <EmotionGlyph emotion={emotion} size={size} />
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stacked: { alignItems: 'center', gap: SPACING.sm },
+  inline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.md },
+  disc: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.pill },
+  labels: { flexShrink: 1 },
+  // The question and an emotion's name take the same height, so the chips stay under the finger.
+  title: { lineHeight: 36 },
+});
