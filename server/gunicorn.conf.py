@@ -16,3 +16,4 @@ graceful_timeout = 10
 # The app logs each request by its route pattern. An access log would hold invitation codes.
 accesslog = None
 logconfig_dict = LOG_CONFIG
+control_socket_disable = True

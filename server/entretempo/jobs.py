@@ -30,7 +30,9 @@ def init_jobs(app: Flask, settings: Settings) -> None:
         task_ignore_result=True,
         task_acks_late=True,
         worker_enable_remote_control=False,
-        beat_schedule={name: {"task": name, "schedule": crontab(minute=0)} for name in HOURLY_TASKS},
+        beat_schedule={
+            name: {"task": name, "schedule": crontab(minute=0)} for name in HOURLY_TASKS
+        },
     )
     celery.set_default()
     app.extensions["celery"] = celery

@@ -15,9 +15,7 @@ P = ParamSpec("P")
 R = TypeVar("R")
 
 
-def require_role(
-    *roles: Role, consent: bool = True
-) -> Callable[[Callable[P, R]], Callable[P, R]]:
+def require_role(*roles: Role, consent: bool = True) -> Callable[[Callable[P, R]], Callable[P, R]]:
     """Admit `roles`. Unless `consent` is False, a client needs the current consent."""
 
     def decorate_view(view: Callable[P, R]) -> Callable[P, R]:

@@ -84,7 +84,8 @@ def rename_link(link: CareLink, alias: str | None) -> None:
 
 
 def mark_link_viewed(link: CareLink) -> None:
-    update_active_link(link, viewed_at=get_current_time())
+    if not update_active_link(link, viewed_at=get_current_time()):
+        raise ApiError(ErrorCode.NOT_FOUND)
 
 
 def end_link(link: CareLink) -> None:

@@ -17,7 +17,9 @@ class ConsentInput(Schema):
 
 class ConsentText(Schema):
     version: str
-    text: str = Field(description="Markdown: `## ` headings, paragraphs, `- ` items and `**bold**`.")
+    text: str = Field(
+        description="Markdown: `## ` headings, paragraphs, `- ` items and `**bold**`."
+    )
 
 
 class AcceptedConsent(ConsentText):

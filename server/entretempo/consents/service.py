@@ -21,7 +21,9 @@ class VersionConflictError(Exception):
     """The version is already published with another text, or has been superseded."""
 
 
-def publish_version(version: str, controller: str, contact: str, officer: str | None = None) -> None:
+def publish_version(
+    version: str, controller: str, contact: str, officer: str | None = None
+) -> None:
     """Make the repository's texts the current version. Repeating the same call changes nothing."""
     texts = {
         language: (TEXTS_DIRECTORY / f"{language}.md")

@@ -20,7 +20,9 @@ CODE_IN_LINK = re.compile(r"([A-Za-z0-9_-]{32})[^A-Za-z0-9]*")
 FONT_FAMILIES = ("Fraunces", "Nunito")
 FONT_CACHE_SECONDS = 30 * 24 * 60 * 60
 
-blueprint = APIBlueprint("invitation_page", __name__, tag="Invitations", template_folder="templates")
+blueprint = APIBlueprint(
+    "invitation_page", __name__, tag="Invitations", template_folder="templates"
+)
 
 
 @blueprint.get("/invite/<code>", strict_slashes=False)

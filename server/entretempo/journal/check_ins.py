@@ -19,7 +19,14 @@ from entretempo.journal.times import check_clock, convert_to_offset, get_offset_
 from entretempo.live.events import LiveResource, notify_psychologist
 
 CURSOR_KEY = TypeAdapter(date)
-REPLACED_COLUMNS = ("emotion", "intensity", "note", "utc_offset_minutes", "updated_at", "received_at")
+REPLACED_COLUMNS = (
+    "emotion",
+    "intensity",
+    "note",
+    "utc_offset_minutes",
+    "updated_at",
+    "received_at",
+)
 COLUMNS = (
     CheckIn.id,
     CheckIn.day,
