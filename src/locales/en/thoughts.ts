@@ -61,6 +61,7 @@ export const thoughts = {
     optionalField: '{{field}} · optional',
     yes: 'Yes, go further',
     no: 'No, save now',
+    editing: 'Editing this log',
     saveChanges: 'Save changes',
     flagDescription: 'Mark it as something you want to talk about.',
     saved: 'Thought log saved',
@@ -79,7 +80,7 @@ export const thoughts = {
     automaticThought: 'Write the thought that came to you.',
     alternativeReading: 'Write an alternative reading to save these steps.',
     emotions: 'Choose at least one emotion.',
-    intensity: 'Choose how strong it was.',
+    intensity: '{{emotion}}: choose how strong it was.',
     tooLong: 'This is over {{limit}} characters. Shorten it to go on.',
     inFuture: 'That time has not come yet. Choose an earlier one.',
   },
@@ -95,6 +96,8 @@ export const thoughts = {
     saveFailed:
       'The draft could not be saved. Free up some space on the phone before you close it.',
     resume: 'Continue your draft',
+    resumed: 'You are back in your draft',
+    restart: 'Start a new one',
     savedToday: 'Step {{step}}, saved at {{time}}',
     savedEarlier: 'Step {{step}}, saved on {{date}}',
     discard: 'Discard draft',
@@ -109,6 +112,8 @@ export const thoughts = {
     emptyMessage:
       'When a moment weighs on you, write it down while it is fresh. We will guide you.',
     emptyAction: 'Start a thought log',
+    notOnPhone:
+      'Your earlier thought logs are not on this phone yet. You can still write a new one.',
     offline: 'You are offline. Older thought logs may be missing until you reconnect.',
     incomplete: 'Some thought logs may be missing, because the list did not load.',
   },
@@ -116,6 +121,7 @@ export const thoughts = {
     title: 'Thought log',
     deleteTitle: 'Delete this thought log?',
     deleteMessage: 'It will be removed from your journal for good, for everyone who can read it.',
+    deleteConfirm: 'Delete for good',
     deleted: 'Thought log deleted',
     missingTitle: 'This thought log is gone',
     missingMessage: 'It may have been deleted on another phone.',

@@ -1,0 +1,95 @@
+/** What the thought list shows in place of its rows, and after the last one. */
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { ErrorState } from '@/components/ui/error-state';
+import { Notice } from '@/components/ui/notice';
+import { Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
+import { SPACING } from '@/constants/theme';
+import type { LoadStatus } from '@/store/journal';
+
+import { ThoughtLogCardSkeleton } from './thought-log-card';
+
+interface ThoughtListPlaceholderProps {
+  status: LoadStatus;
+  onCreate: () => void;
+  onRetry: () => void;
+}
+
+export function ThoughtListPlaceholder({
+  status,
+  onCreate,
+  onRetry,
+}: ThoughtListPlaceholderProps): ReactNode {
+  const { t } = useTranslation();
+  switch (status) {
+    case 'loading':
+      return (
+        <Skeleton style={styles.skeleton}>
+          <SkeletonBlock width={72} />
+          <ThoughtLogCardSkeleton />
+          <ThoughtLogCardSkeleton />
+          <ThoughtLogCardSkeleton />
+        </Skeleton>
+      );
+    case 'ready':
+      return (
+        <EmptyState
+          scene="thoughts"
+          title={t('thoughts.list.emptyTitle')}
+          message={t('thoughts.list.emptyMessage')}
+          action={{ label: t('thoughts.list.emptyAction'), onPress: onCreate }}
+        />
+      );
+    case 'notOnPhone':
+      return (
+        <EmptyState
+          scene="offline"
+          title={t('common.offlineTitle')}
+          message={t('thoughts.list.notOnPhone')}
+          action={{
+            label: t('common.retry'),
+            variant: 'secondary',
+            icon: 'refresh',
+            onPress: onRetry,
+          }}
+        />
+      );
+    case 'error':
+      return <ErrorState error={{ code: 'service_unavailable' }} onRetry={onRetry} />;
+  }
+}
+
+interface ThoughtListEndProps {
+  status: LoadStatus | 'end';
+  onRetry: () => void;
+}
+
+export function ThoughtListEnd({ status, onRetry }: ThoughtListEndProps): ReactNode {
+  const { t } = useTranslation();
+  if (status === 'end') return null;
+  if (status === 'ready' || status === 'loading') {
+    return (
+      <Skeleton>
+        <ThoughtLogCardSkeleton />
+      </Skeleton>
+    );
+  }
+  const isOffline = status === 'notOnPhone';
+  return (
+    <Notice
+      tone={isOffline ? 'neutral' : 'warning'}
+      icon={isOffline ? 'cloud-offline-outline' : 'alert-circle-outline'}
+      message={t(isOffline ? 'thoughts.list.offline' : 'thoughts.list.incomplete')}
+    >
+      <Button variant="surface" size="compact" label={t('common.retry')} onPress={onRetry} />
+    </Notice>
+  );
+}
+
+const styles = StyleSheet.create({
+  skeleton: { gap: 10, paddingTop: SPACING.sm },
+});
