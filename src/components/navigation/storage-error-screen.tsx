@@ -3,19 +3,29 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 import { Dialog } from '@/components/ui/dialog';
-import { useAppDispatch } from '@/hooks/use-store';
-import { resetStorage, restoreSession } from '@/store/session';
+import { Notice } from '@/components/ui/notice';
+import { useRequest } from '@/hooks/use-request';
+import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
+import { resetStorage, restoreSession, selectEntryCountAtRisk } from '@/store/session';
+import type { AppThunk } from '@/store/types';
 
 import { MessageScreen } from './message-screen';
 
 export function StorageErrorScreen(): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const entryCountAtRisk = useAppSelector(selectEntryCountAtRisk);
+  const { run, isRunning } = useRequest();
   const [isConfirmingReset, setIsConfirmingReset] = useState(false);
+  const [hasFailedAgain, setHasFailedAgain] = useState(false);
 
-  function confirmReset(): void {
+  function attemptRecovery(thunk: AppThunk): void {
     setIsConfirmingReset(false);
-    void dispatch(resetStorage());
+    void run(async () => {
+      await dispatch(thunk);
+      // A recovery that succeeds replaces this screen.
+      setHasFailedAgain(true);
+    });
   }
 
   return (
@@ -27,14 +37,20 @@ export function StorageErrorScreen(): ReactNode {
         action={{
           label: t('common.retry'),
           icon: 'refresh',
-          onPress: () => void dispatch(restoreSession()),
+          busy: isRunning,
+          onPress: () => attemptRecovery(restoreSession()),
         }}
         footer={
-          <Button
-            variant="dangerText"
-            label={t('common.storageError.reset')}
-            onPress={() => setIsConfirmingReset(true)}
-          />
+          <>
+            {hasFailedAgain && (
+              <Notice tone="error" message={t('common.storageError.stillFailing')} />
+            )}
+            <Button
+              variant="dangerText"
+              label={t('common.storageError.reset')}
+              onPress={() => setIsConfirmingReset(true)}
+            />
+          </>
         }
       />
       {isConfirmingReset && (
@@ -45,11 +61,19 @@ export function StorageErrorScreen(): ReactNode {
             {
               label: t('common.storageError.resetConfirm'),
               variant: 'danger',
-              onPress: confirmReset,
+              onPress: () => attemptRecovery(resetStorage()),
             },
           ]}
           onCancel={() => setIsConfirmingReset(false)}
-        />
+        >
+          {entryCountAtRisk ? (
+            <Notice
+              tone="warning"
+              icon="warning-outline"
+              message={t('common.storageError.entriesAtRisk', { count: entryCountAtRisk })}
+            />
+          ) : null}
+        </Dialog>
       )}
     </>
   );

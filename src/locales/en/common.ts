@@ -49,6 +49,9 @@ export const common = {
     resetTitle: 'Erase what is on this phone?',
     resetMessage:
       'Entries that were not sent yet and any draft will be lost for good. Entries already sent stay in your account and come back when you sign in.',
+    entriesAtRisk_one: '{{count}} entry exists only on this phone.',
+    entriesAtRisk_other: '{{count}} entries exist only on this phone.',
+    stillFailing: 'The storage still does not answer. Restarting the phone often helps.',
     resetConfirm: 'Erase and start afresh',
   },
 };

@@ -51,6 +51,9 @@ export const common: typeof english = {
     resetTitle: 'Apagar o que está neste celular?',
     resetMessage:
       'Os registros ainda não enviados e qualquer rascunho serão perdidos para sempre. Os já enviados continuam na sua conta e voltam quando você entrar.',
+    entriesAtRisk_one: '{{count}} registro existe só neste celular.',
+    entriesAtRisk_other: '{{count}} registros existem só neste celular.',
+    stillFailing: 'O armazenamento continua sem responder. Reiniciar o celular costuma resolver.',
     resetConfirm: 'Apagar e recomeçar',
   },
 };
