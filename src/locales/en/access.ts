@@ -89,7 +89,6 @@ export const access = {
     reviewCancel: 'Correct it',
     emailTakenMessage: 'If it is yours, sign in. The invitation will be waiting for you.',
     emailTakenAction: 'Sign in with this e-mail',
-    retryMessage: 'What you typed is still here, and it is safe to try again.',
     pasteAnother: 'Paste another invitation',
     openJournal: 'Open my journal',
     consentFirst: 'Your invitation opens right after this.',
@@ -121,7 +120,7 @@ export const access = {
     linked: {
       title: 'You already share your journal',
       message:
-        '{{name}} reads it now, and it can be shared with only one professional at a time. To accept this invitation, stop sharing first.',
+        '{{linkedName}} reads it now, and it can be shared with only one professional at a time. To accept the invitation from {{inviterName}}, stop sharing first.',
       keep: 'Keep it as it is',
     },
     accept: {

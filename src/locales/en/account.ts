@@ -23,6 +23,7 @@ export const account = {
     noCodeMessage: 'Look in your spam folder, and check that the address above is right.',
     submit: 'Confirm',
     done: 'E-mail confirmed',
+    doneMessage: 'You sign in with {{email}}, and a code goes there if you forget your password.',
   },
   email: {
     title: 'Change e-mail',
@@ -33,6 +34,7 @@ export const account = {
   password: {
     title: 'Change password',
     description: 'You stay signed in here. Any other phone will have to sign in again.',
+    forgotten: 'Forgot the current one? Sign out and choose “Forgot your password?”.',
     current: 'Current password',
     submit: 'Save password',
     done: 'Password changed',

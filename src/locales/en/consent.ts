@@ -11,6 +11,7 @@ export const consent = {
     control: 'Download or delete everything at any time.',
   },
   endOfText: 'End of the consent text',
+  endOfTextHint: 'Activate it to enable Accept',
   readToEnd: 'Read to the end to accept',
   reachedEnd: 'You have read to the end',
   accept: 'Accept',

@@ -91,7 +91,6 @@ export const access: typeof english = {
     reviewCancel: 'Corrigir',
     emailTakenMessage: 'Se ela é sua, é só entrar. O convite fica esperando por você.',
     emailTakenAction: 'Entrar com este e-mail',
-    retryMessage: 'O que você digitou continua aqui, e pode tentar de novo sem receio.',
     pasteAnother: 'Colar outro convite',
     openJournal: 'Abrir meu diário',
     consentFirst: 'Seu convite abre logo em seguida.',
@@ -122,7 +121,7 @@ export const access: typeof english = {
     linked: {
       title: 'Seu diário já é compartilhado',
       message:
-        'Hoje quem lê é {{name}}, e só dá para compartilhar com uma pessoa por vez. Para aceitar este convite, pare de compartilhar primeiro.',
+        'Hoje quem lê é {{linkedName}}, e só dá para compartilhar com uma pessoa por vez. Para aceitar o convite de {{inviterName}}, pare de compartilhar primeiro.',
       keep: 'Deixar como está',
     },
     accept: {

@@ -25,6 +25,7 @@ export const account: typeof english = {
     noCodeMessage: 'Olhe a caixa de spam e confira se o endereço acima está certo.',
     submit: 'Confirmar',
     done: 'E-mail confirmado',
+    doneMessage: 'Você entra com {{email}}, e é para lá que vai o código se esquecer a senha.',
   },
   email: {
     title: 'Trocar e-mail',
@@ -36,6 +37,7 @@ export const account: typeof english = {
   password: {
     title: 'Trocar senha',
     description: 'Neste celular nada muda. Em qualquer outro, será preciso entrar de novo.',
+    forgotten: 'Esqueceu a atual? Saia da conta e toque em “Esqueceu a senha?”.',
     current: 'Senha atual',
     submit: 'Salvar senha',
     done: 'Senha alterada',

@@ -13,6 +13,7 @@ export const consent: typeof english = {
     control: 'Baixe ou exclua tudo quando quiser.',
   },
   endOfText: 'Fim do texto do consentimento',
+  endOfTextHint: 'Ative para liberar o botão Aceitar',
   readToEnd: 'Leia até o fim para aceitar',
   reachedEnd: 'Você leu até o fim',
   accept: 'Aceitar',
