@@ -2,10 +2,12 @@ import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { FORM_OPTIONS, STACK_OPTIONS } from '@/components/navigation/screen-options';
+import { useReminderLifecycle } from '@/hooks/use-reminder';
 
 export const unstable_settings = { anchor: '(tabs)' };
 
 export default function ClientLayout(): ReactNode {
+  useReminderLifecycle();
   return (
     <Stack screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="(tabs)" />

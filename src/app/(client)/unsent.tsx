@@ -1,0 +1,1 @@
+export { UnsentList as default } from '@/components/sync/unsent-list';
