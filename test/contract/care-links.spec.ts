@@ -120,20 +120,14 @@ describeContract((test) => {
     expectError(await api.send(outsider, `POST ${path}/end`), 404, 'not_found');
   });
 
-  test('an ended link cannot be renamed', async ({ api }) => {
+  test('an ended link cannot be renamed or viewed', async ({ api }) => {
     const { linkId, psychologist } = await api.createClient();
     const path = `/links/${linkId}`;
 
     await api.send(psychologist, `POST ${path}/end`);
 
     expectError(await api.send(psychologist, `PATCH ${path}`, { alias: 'B' }), 404, 'not_found');
-  });
-
-  test('viewing an ended link succeeds', async ({ api }) => {
-    const { linkId, psychologist } = await api.createClient();
-    await api.send(psychologist, `POST /links/${linkId}/end`);
-
-    expectResponse(await api.send(psychologist, `POST /links/${linkId}/viewed`), 204);
+    expectError(await api.send(psychologist, `POST ${path}/viewed`), 404, 'not_found');
   });
 
   test('an ended row keeps its alias and shows nothing of the journal', async ({ api }) => {

@@ -1,7 +1,10 @@
 /** Field parsers. Each returns the clean value or throws the reason that the API reports. */
+import type { ErrorResponse } from '@/types/api';
+
 import { ApiError } from './messages';
 import { formatTimestamp } from './time';
 
+type FieldReason = NonNullable<ErrorResponse['fields']>[string];
 type FieldParser<Value> = (value: unknown) => Value;
 type FieldParsers = Record<string, FieldParser<unknown>>;
 type ParsedFields<Parsers extends FieldParsers> = {
@@ -11,8 +14,11 @@ type ParsedFields<Parsers extends FieldParsers> = {
 const COMMON_PASSWORDS = ['password', '12345678', '123456789', 'senha123'];
 const MAX_PASSWORD_BYTES = 72;
 
-/** `message` is the reason code of the field, such as `too_long`. */
-export class FieldError extends Error {}
+export class FieldError extends Error {
+  constructor(readonly reason: FieldReason) {
+    super(`The field was refused as ${reason}.`);
+  }
+}
 
 /** Parses every field of `input`, and reports all invalid fields in one 422. */
 export function parseFields<Parsers extends FieldParsers>(
@@ -21,13 +27,13 @@ export function parseFields<Parsers extends FieldParsers>(
 ): ParsedFields<Parsers> {
   const rawValues: Record<string, unknown> = Object(input);
   const values: Record<string, unknown> = {};
-  const fields: Record<string, string> = {};
+  const fields: Record<string, FieldReason> = {};
   for (const [name, parseField] of Object.entries(parsers)) {
     try {
       values[name] = parseField(rawValues[name]);
     } catch (error) {
       if (!(error instanceof FieldError)) throw error;
-      fields[name] = error.message;
+      fields[name] = error.reason;
     }
   }
   if (Object.keys(fields).length > 0) throw new ApiError('validation_failed', { fields });

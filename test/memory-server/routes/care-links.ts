@@ -54,6 +54,12 @@ function getOwnLink({ state, pathParameter }: RequestContext, userId: string): C
   return link;
 }
 
+function requireActiveLink(context: RequestContext): CareLinkRow {
+  const link = getOwnLink(context, requireRole(context, 'psychologist').id);
+  if (link.endedAt !== null) throw new ApiError('not_found');
+  return link;
+}
+
 export const careLinkRoutes: Routes = {
   'GET /clients': (context) => {
     const psychologist = requireRole(context, 'psychologist');
@@ -70,15 +76,13 @@ export const careLinkRoutes: Routes = {
   },
 
   'PATCH /links/{id}': (context) => {
-    const link = getOwnLink(context, requireRole(context, 'psychologist').id);
-    if (link.endedAt !== null) throw new ApiError('not_found');
+    const link = requireActiveLink(context);
     link.alias = parseFields(context.body, { alias: parseAlias }).alias;
     return { status: 200, body: { alias: link.alias } };
   },
 
   'POST /links/{id}/viewed': (context) => {
-    const link = getOwnLink(context, requireRole(context, 'psychologist').id);
-    link.viewedWriteCount = context.state.writeCount;
+    requireActiveLink(context).viewedWriteCount = context.state.writeCount;
     return NO_CONTENT;
   },
 
