@@ -7,7 +7,7 @@ export const VENV_BIN_DIRECTORY = join(SERVER_DIRECTORY, '.venv/bin');
 
 /** Without a host or user, libpq connects to the local socket as the system user. */
 export const DATABASE_URL = process.env.DATABASE_URL || 'postgresql:///entretempo_dev';
-export const REDIS_URL = process.env.REDIS_URL || 'redis://localhost:6379';
+const REDIS_URL = process.env.REDIS_URL || 'redis://localhost:6379';
 
 /** Keeps Expo's CLI from calling Expo's own services. */
 export const EXPO_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
@@ -54,7 +54,14 @@ export const WORKER_COMMAND: ServerCommand = [
   'worker',
   '--pool=solo',
 ];
-export const BEAT_COMMAND: ServerCommand = ['celery', '--app=entretempo.worker', '--quiet', 'beat'];
+export const BEAT_COMMAND: ServerCommand = [
+  'celery',
+  '--app=entretempo.worker',
+  '--quiet',
+  'beat',
+  // The in-memory scheduler, which leaves no files behind.
+  '--scheduler=celery.beat.Scheduler',
+];
 
 export function getApiCommand(host: string, port: number): ServerCommand {
   return [

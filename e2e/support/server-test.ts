@@ -32,5 +32,3 @@ export const test = base.extend<ServerFixtures, { apiServer: ApiServer; previewU
     }
   },
 });
-
-export { expect } from '@playwright/test';

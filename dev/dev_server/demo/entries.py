@@ -10,7 +10,8 @@ from entretempo.clock import get_current_time
 from entretempo.journal.models import CheckIn, ThoughtLog
 from entretempo.journal.times import get_offset_minutes
 
-INTENSITIES = (1, 2, 2, 3, 3, 3, 4, 4, 5)
+NOTED_INTENSITIES = (2, 3, 3, 4, 4, 5)
+UNNOTED_INTENSITIES = (1, 2, 2, 3)
 NOTE_RATE = 0.6
 # The client list counts the later entries as new, and a client's summary shows their notes.
 RECENT_DAY_COUNT = 4
@@ -46,7 +47,7 @@ def build_check_ins(client_id: UUID, profile: ClientProfile) -> Iterator[CheckIn
         yield CheckIn(
             client_id=client_id,
             emotion=emotion if has_note else random.choice(moods)[0],
-            intensity=random.choice(INTENSITIES),
+            intensity=random.choice(NOTED_INTENSITIES if has_note else UNNOTED_INTENSITIES),
             note=note if has_note else None,
             **get_time_columns(
                 get_past_time(days_ago, random.randint(19, 22), random.randrange(60))
