@@ -1,6 +1,6 @@
 /** The thought log wizard's fields, their rules, and the entry they become. */
 import { THOUGHT_TEXT_MAX_LENGTH } from '@/constants/limits';
-import type { Emotion, EmotionRating, ThoughtLog } from '@/types/api';
+import type { Emotion, EmotionRating, ThoughtLog, ThoughtLogInput } from '@/types/api';
 
 import { compareTimestamps, createTimestamp, getTimestampDay } from './days';
 import { isIntensity } from './emotions';
@@ -123,6 +123,12 @@ export function buildThoughtLog(
     flaggedForSession: fields.flaggedForSession,
     updatedAt,
   };
+}
+
+/** The request body for `thoughtLog`, without the fields that the server derives or assigns. */
+export function getThoughtLogInput(thoughtLog: ThoughtLogContent): ThoughtLogInput {
+  const { day, createdAt, ...input }: ThoughtLogContent & Partial<ThoughtLog> = thoughtLog;
+  return input;
 }
 
 /** Newest first, with the id as a stable tie-breaker. */

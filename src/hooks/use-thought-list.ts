@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
 
 import { DEFAULT_PAGE_SIZE } from '@/constants/limits';
-import { loadThoughtList } from '@/store/journal/load-entries';
+import { loadThoughtList } from '@/store/journal/load-thought-list';
 import { getIncompleteStatus, selectThoughtLogs } from '@/store/journal/selectors';
 import type { LoadStatus, ThoughtLogEntry } from '@/store/journal/selectors';
 import { LIST_REQUEST_KEY } from '@/store/journal/slice';
@@ -25,7 +25,7 @@ export function useThoughtList(): ThoughtList {
   const dispatch = useAppDispatch();
   const [rowLimit, setRowLimit] = useState(DEFAULT_PAGE_SIZE);
   const allLogs = useAppSelector(selectThoughtLogs);
-  const hasAllLogs = useAppSelector(({ journal }) => journal.hasAllThoughtLogs);
+  const hasAllLogs = useAppSelector(({ journal }) => journal.thoughtList.isComplete);
   const position = useAppSelector(({ journal }) => journal.listPosition);
   const request = useAppSelector(({ journal }) => journal.requests[LIST_REQUEST_KEY]);
 

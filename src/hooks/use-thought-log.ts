@@ -23,7 +23,7 @@ function selectStatus(state: RootState, id: string): ThoughtLogResult['status'] 
   const request = state.journal.requests[getThoughtLogRequestKey(id)];
   const isDeleted =
     selectOutboxItem(state, getThoughtLogKey(id)) !== undefined ||
-    state.journal.writtenThoughtLogIds.includes(id);
+    state.journal.thoughtList.deletedIds.includes(id);
   return isDeleted || request === 'succeeded' ? 'notFound' : getIncompleteStatus(request);
 }
 

@@ -32,8 +32,10 @@ function hasJsonBody(response: AxiosResponse<unknown>): boolean {
   return typeof response.data === 'object' && response.data !== null;
 }
 
-function isSuccess(response: AxiosResponse<unknown>): boolean {
-  return response.status === 204 || (response.status < 300 && hasJsonBody(response));
+function isSuccess({ method }: ApiRequest, response: AxiosResponse<unknown>): boolean {
+  if (response.status === 204) return true;
+  // A deletion clears data from the phone, so only the API's own answer confirms one.
+  return method !== 'DELETE' && response.status < 300 && hasJsonBody(response);
 }
 
 function parseError(response: AxiosResponse<unknown>): ApiError {
@@ -63,7 +65,7 @@ export function createApiClient(baseURL: string): ApiClient {
         .catch(() => {
           throw new RequestError({ code: 'offline' });
         });
-      if (!isSuccess(response)) throw new RequestError(parseError(response));
+      if (!isSuccess(request, response)) throw new RequestError(parseError(response));
       return response.data;
     },
   };

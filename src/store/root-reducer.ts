@@ -7,6 +7,7 @@ import { connectivitySlice } from './connectivity';
 import { journalSlice } from './journal/slice';
 import { outboxSlice } from './outbox/slice';
 import { preferencesSlice } from './preferences';
+import { reminderSlice } from './reminder';
 import { sessionSlice } from './session/slice';
 import { thoughtDraftSlice } from './thought-draft';
 
@@ -14,6 +15,7 @@ export const rootReducer = combineSlices(
   connectivitySlice,
   sessionSlice,
   preferencesSlice,
+  reminderSlice,
   outboxSlice,
   journalSlice,
   checkInDraftSlice,

@@ -1,21 +1,19 @@
-import type { ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
-
 import { normalizeEmail, normalizeLabel, normalizeVerificationCode } from '@/domain/validation';
 import type { Account } from '@/types/api';
 
 import { updateAccount } from '../session/account';
-import type { AppDispatch } from '../types';
+import type { AppThunk } from '../types';
 import { baseApi } from './base-api';
 import type { None } from './base-api';
 
 interface AccountMutationLifecycle {
-  dispatch: ThunkDispatch<never, never, UnknownAction>;
+  dispatch: (thunk: AppThunk) => unknown;
   queryFulfilled: Promise<{ data: Account }>;
 }
 
 async function storeAccount(_argument: unknown, lifecycle: AccountMutationLifecycle) {
   const result = await lifecycle.queryFulfilled.catch(() => null);
-  if (result) await (lifecycle.dispatch as AppDispatch)(updateAccount(result.data));
+  if (result) await lifecycle.dispatch(updateAccount(result.data));
 }
 
 export const accountApi = baseApi.injectEndpoints({

@@ -2,7 +2,7 @@ import { normalizeLabel } from '@/domain/validation';
 
 import { updateAccount } from '../session/account';
 import { selectAccount } from '../session/slice';
-import type { AppDispatch, AppThunk } from '../types';
+import type { AppThunk } from '../types';
 import { baseApi } from './base-api';
 import type { None } from './base-api';
 import { evictClientJournal } from './client-journal';
@@ -39,7 +39,7 @@ export const linksApi = baseApi.injectEndpoints({
       invalidatesTags: ['Clients'],
       async onQueryStarted(linkId, { dispatch, queryFulfilled }) {
         const result = await queryFulfilled.catch(() => null);
-        if (result) await (dispatch as AppDispatch)(applyEndedLink(linkId));
+        if (result) await dispatch(applyEndedLink(linkId));
       },
     }),
   }),

@@ -6,7 +6,13 @@ import type { AccountStorage } from '@/services/storage/account-storage';
 
 import type { AppThunk } from '../types';
 import { journalUpdated, monthsRead } from './slice';
-import type { JournalState, JournalUpdate, StoredJournal, StoredMonth } from './slice';
+import type {
+  JournalState,
+  JournalUpdate,
+  StoredJournal,
+  StoredMonth,
+  ThoughtListRecord,
+} from './slice';
 
 const MONTH_PREFIX = 'cache/month/';
 const LIST_RECORD_NAME = 'cache/thought-list';
@@ -27,12 +33,16 @@ export async function readJournal(
   storage: AccountStorage,
   months: readonly string[],
 ): Promise<StoredJournal> {
-  const list = await storage.readRecord<{ isComplete: boolean }>(LIST_RECORD_NAME);
-  return { months: await readMonths(storage, months), hasAllThoughtLogs: !!list?.isComplete };
+  const thoughtList = await storage.readRecord<ThoughtListRecord>(LIST_RECORD_NAME);
+  return { months: await readMonths(storage, months), thoughtList };
 }
 
-export function markListComplete(storage: AccountStorage): Promise<void> {
-  return storage.writeRecord(LIST_RECORD_NAME, { isComplete: true });
+/**
+ * The server has everything that the cache holds, so a full disk costs only the offline copy.
+ * The outdated record is removed, or the next launch would take it for the current one.
+ */
+async function writeCacheRecord(storage: AccountStorage, name: string, data: object) {
+  await storage.writeRecord(name, data).catch(() => storage.removeRecords([name]));
 }
 
 /** Newest first. */
@@ -70,9 +80,9 @@ function isSameMonth(first: StoredMonth, second: StoredMonth): boolean {
 
 /** The months that `update` adds to, and those that its thought logs may leave. */
 function listAffectedMonths(journal: JournalState, update: JournalUpdate): string[] {
-  const { checkIns = [], thoughtLogs = [], removedThoughtLogIds = [], completedMonth } = update;
-  const previousLogs = [...thoughtLogs.map(({ id }) => id), ...removedThoughtLogIds].flatMap(
-    (id) => journal.thoughtLogs[id] ?? [],
+  const { checkIns = [], thoughtLogs = [], deletedThoughtLogId, completedMonth } = update;
+  const previousLogs = [...thoughtLogs.map(({ id }) => id), deletedThoughtLogId].flatMap(
+    (id) => (id && journal.thoughtLogs[id]) || [],
   );
   const months = [...checkIns, ...thoughtLogs, ...previousLogs].map(({ day }) => getMonth(day));
   return [...new Set(completedMonth ? [completedMonth, ...months] : months)];
@@ -85,13 +95,14 @@ export function updateCache(storage: AccountStorage, update: JournalUpdate): App
     await dispatch(loadStoredMonths(storage, months));
     const previousJournal = getState().journal;
     dispatch(journalUpdated(update));
+    const { journal } = getState();
+    if (journal.thoughtList !== previousJournal.thoughtList) {
+      await writeCacheRecord(storage, LIST_RECORD_NAME, journal.thoughtList);
+    }
     for (const month of months) {
-      const name = MONTH_PREFIX + month;
-      const storedMonth = extractMonth(getState().journal, month);
+      const storedMonth = extractMonth(journal, month);
       if (isSameMonth(storedMonth, extractMonth(previousJournal, month))) continue;
-      // The server has these entries, so a full disk costs only their offline copy. The outdated
-      // record goes too: it would otherwise pass for the whole month at the next launch.
-      await storage.writeRecord(name, storedMonth).catch(() => storage.removeRecords([name]));
+      await writeCacheRecord(storage, MONTH_PREFIX + month, storedMonth);
     }
   };
 }

@@ -16,17 +16,24 @@ export interface StoredMonth {
   thoughtLogs: ThoughtLog[];
 }
 
+export interface ThoughtListRecord {
+  /** Whether the list was ever downloaded to its end. */
+  isComplete: boolean;
+  /** Keeps a deleted log from returning with a slow response or an outdated stored month. */
+  deletedIds: string[];
+}
+
 export interface StoredJournal {
   months: Record<string, StoredMonth>;
-  /** Whether the thought list was ever downloaded to its end. */
-  hasAllThoughtLogs: boolean;
+  thoughtList: ThoughtListRecord | null;
 }
 
 export interface JournalUpdate {
   checkIns?: CheckIn[];
   thoughtLogs?: ThoughtLog[];
-  removedThoughtLogIds?: string[];
+  deletedThoughtLogId?: string;
   completedMonth?: string;
+  completesThoughtList?: boolean;
 }
 
 /** How far the thought list was downloaded since its first page. */
@@ -42,10 +49,8 @@ export interface JournalState {
   thoughtLogs: Record<string, ThoughtLog>;
   /** The months that were read from storage. Only these may be written back. */
   months: Record<string, { isComplete: boolean }>;
-  hasAllThoughtLogs: boolean;
+  thoughtList: ThoughtListRecord;
   listPosition: ListPosition | null;
-  /** The thought log of each confirmed write, in order. A slower read must not undo these. */
-  writtenThoughtLogIds: string[];
   requests: Record<string, RequestStatus>;
 }
 
@@ -53,9 +58,8 @@ const initialState: JournalState = {
   checkIns: {},
   thoughtLogs: {},
   months: {},
-  hasAllThoughtLogs: false,
+  thoughtList: { isComplete: false, deletedIds: [] },
   listPosition: null,
-  writtenThoughtLogIds: [],
   requests: {},
 };
 
@@ -70,7 +74,9 @@ function keepLatest<Entry extends { updatedAt: string }>(
 
 function mergeEntries(state: JournalState, { checkIns, thoughtLogs }: JournalUpdate): void {
   checkIns?.forEach((checkIn) => keepLatest(state.checkIns, checkIn.day, checkIn));
-  thoughtLogs?.forEach((thoughtLog) => keepLatest(state.thoughtLogs, thoughtLog.id, thoughtLog));
+  thoughtLogs
+    ?.filter(({ id }) => !state.thoughtList.deletedIds.includes(id))
+    .forEach((thoughtLog) => keepLatest(state.thoughtLogs, thoughtLog.id, thoughtLog));
 }
 
 function mergeMonths(state: JournalState, months: StoredJournal['months']): void {
@@ -85,24 +91,23 @@ export const journalSlice = createSlice({
   initialState,
   reducers: {
     journalRestored(state, { payload }: PayloadAction<StoredJournal>) {
+      if (payload.thoughtList) state.thoughtList = payload.thoughtList;
       mergeMonths(state, payload.months);
-      state.hasAllThoughtLogs = payload.hasAllThoughtLogs;
     },
     monthsRead(state, { payload }: PayloadAction<StoredJournal['months']>) {
       mergeMonths(state, payload);
     },
     journalUpdated(state, { payload: update }: PayloadAction<JournalUpdate>) {
       mergeEntries(state, update);
-      update.removedThoughtLogIds?.forEach((id) => Reflect.deleteProperty(state.thoughtLogs, id));
+      if (update.deletedThoughtLogId) {
+        Reflect.deleteProperty(state.thoughtLogs, update.deletedThoughtLogId);
+        state.thoughtList.deletedIds.push(update.deletedThoughtLogId);
+      }
+      if (update.completesThoughtList) state.thoughtList.isComplete = true;
       if (update.completedMonth) state.months[update.completedMonth] = { isComplete: true };
-    },
-    writeConfirmed(state, { payload: update }: PayloadAction<JournalUpdate>) {
-      const savedIds = update.thoughtLogs?.map(({ id }) => id) ?? [];
-      state.writtenThoughtLogIds.push(...savedIds, ...(update.removedThoughtLogIds ?? []));
     },
     listAdvanced(state, { payload: position }: PayloadAction<ListPosition>) {
       state.listPosition = position;
-      if (position.nextCursor === null) state.hasAllThoughtLogs = true;
     },
     requestChanged(state, { payload }: PayloadAction<{ key: string; status: RequestStatus }>) {
       state.requests[payload.key] = payload.status;
@@ -111,14 +116,8 @@ export const journalSlice = createSlice({
   extraReducers: (builder) => builder.addCase(sessionEnded, () => initialState),
 });
 
-export const {
-  journalRestored,
-  monthsRead,
-  journalUpdated,
-  writeConfirmed,
-  listAdvanced,
-  requestChanged,
-} = journalSlice.actions;
+export const { journalRestored, monthsRead, journalUpdated, listAdvanced, requestChanged } =
+  journalSlice.actions;
 
 export const LIST_REQUEST_KEY = 'list';
 

@@ -1,9 +1,10 @@
 /** Sends one change and classifies the answer. */
 import { createTimestamp } from '@/domain/days';
+import { getThoughtLogInput } from '@/domain/thought-log';
 import type { ApiRequest } from '@/services/api-client';
 import { RequestError, toApiError } from '@/services/api-error';
 import type { ApiError } from '@/services/api-error';
-import type { CheckIn, CheckInInput, ThoughtLog, ThoughtLogInput } from '@/types/api';
+import type { CheckIn, CheckInInput, ThoughtLog } from '@/types/api';
 
 import type { JournalUpdate } from '../journal/slice';
 import { sendRequest } from '../send-request';
@@ -36,7 +37,7 @@ function applyChange(change: Change): AppThunk<Promise<JournalUpdate>> {
         return { checkIns: [await dispatch(sendEntry<CheckIn>(request))] };
       }
       case 'saveThoughtLog': {
-        const { day, ...data } = change.thoughtLog satisfies ThoughtLogInput;
+        const data = getThoughtLogInput(change.thoughtLog);
         const request: ApiRequest = change.cachedMonth
           ? { method: 'PUT', url: `/thoughtlogs/${data.id}`, data }
           : { method: 'POST', url: '/thoughtlogs', data };
@@ -45,7 +46,7 @@ function applyChange(change: Change): AppThunk<Promise<JournalUpdate>> {
       case 'deleteThoughtLog': {
         const url = `/thoughtlogs/${change.thoughtLogId}`;
         await dispatch(sendRequest({ method: 'DELETE', url }));
-        return { removedThoughtLogIds: [change.thoughtLogId] };
+        return { deletedThoughtLogId: change.thoughtLogId };
       }
     }
   };
@@ -68,11 +69,11 @@ function classifyError(change: Change, { code, serverTime }: ApiError): Outcome 
   }
   const isLogAbsent = code === 'thought_log_deleted' || code === 'not_found';
   if (isLogAbsent && change.type === 'saveThoughtLog') {
-    const update = { removedThoughtLogIds: [change.thoughtLog.id] };
+    const update = { deletedThoughtLogId: change.thoughtLog.id };
     return { update, refusal: { cause: 'deletedElsewhere' } };
   }
   if (isLogAbsent && change.type === 'deleteThoughtLog') {
-    return { update: { removedThoughtLogIds: [change.thoughtLogId] }, refusal: null };
+    return { update: { deletedThoughtLogId: change.thoughtLogId }, refusal: null };
   }
   return { update: {}, refusal: { cause: 'rejected', code } };
 }

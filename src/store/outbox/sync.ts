@@ -3,7 +3,6 @@ import { toApiError } from '@/services/api-error';
 
 import { withAccountStorage } from '../account-storage';
 import { loadStoredMonths, updateCache } from '../journal/cache';
-import { writeConfirmed } from '../journal/slice';
 import { selectAccessLevel, selectAccount } from '../session/slice';
 import type { AppThunk, RootState } from '../types';
 import type { OutboxItem } from './items';
@@ -43,7 +42,6 @@ function syncItem(item: OutboxItem): AppThunk {
           await dispatch(loadStoredMonths(storage, [change.cachedMonth]));
         }
         await dispatch(updateCache(storage, update));
-        dispatch(writeConfirmed(update));
         // An edit made during the request replaced the item, and still has to be sent.
         if (selectOutboxItem(getState(), item.key) !== item) return;
         await dispatch(
