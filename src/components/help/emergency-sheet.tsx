@@ -10,12 +10,15 @@ import { EmergencyContacts } from './emergency-contacts';
 export function EmergencySheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   return (
-    <Sheet title={t('help.title')} onClose={onClose}>
+    <Sheet
+      title={t('help.title')}
+      onClose={onClose}
+      footer={<Button variant="text" label={t('common.close')} onPress={onClose} />}
+    >
       <EmergencyContacts />
       <Text variant="small" color="textSecondary">
         {t('help.disclaimer')}
       </Text>
-      <Button variant="text" label={t('common.close')} onPress={onClose} />
     </Sheet>
   );
 }

@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -15,12 +15,15 @@ interface SheetProps {
   title: string;
   onClose: () => void;
   children: ReactNode;
+  /** Stays in view when the content is taller than the screen. */
+  footer?: ReactNode;
 }
 
 /** A panel that rises from the bottom edge. It is open while it is mounted. */
-export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
+export function Sheet({ title, onClose, children, footer }: SheetProps): ReactNode {
   const theme = useTheme();
   const insets = useSafeAreaInsets();
+  const paddingBottom = insets.bottom + SPACING.lg;
   const translateY = useSharedValue(SLIDE_DISTANCE);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: translateY.get() }] }));
 
@@ -34,11 +37,15 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
         <ScrollView
           bounces={false}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
+          contentContainerStyle={[
+            styles.content,
+            { paddingBottom: footer ? SPACING.sm : paddingBottom },
+          ]}
         >
           <Heading style={styles.title}>{title}</Heading>
           {children}
         </ScrollView>
+        {footer ? <View style={[styles.footer, { paddingBottom }]}>{footer}</View> : null}
       </Animated.View>
     </Overlay>
   );
@@ -52,5 +59,6 @@ const styles = StyleSheet.create({
     borderTopRightRadius: RADIUS.sheet,
   },
   content: { gap: SPACING.lg, paddingHorizontal: SPACING.screen, paddingTop: 24 },
+  footer: { paddingHorizontal: SPACING.screen },
   title: { fontSize: 26, lineHeight: 32 },
 });
