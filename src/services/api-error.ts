@@ -13,11 +13,13 @@ export interface ApiError {
 
 /** What a failed request throws. It holds no token, URL or body. */
 export class RequestError extends Error {
+  readonly code: ApiError['code'];
   readonly apiError: ApiError;
 
   constructor(apiError: ApiError) {
     super(`Request failed with code ${apiError.code}`);
     this.name = 'RequestError';
+    this.code = apiError.code;
     this.apiError = apiError;
   }
 }

@@ -1,4 +1,4 @@
-import i18next from 'i18next';
+import { init as initializeI18next } from 'i18next';
 
 import { createApiClient } from '@/services/api-client';
 import type { ApiClient } from '@/services/api-client';
@@ -27,7 +27,7 @@ afterEach(() => {
 
 it("sends the token and the app's language", async () => {
   const { token, id } = server.createClient();
-  await i18next.init({ lng: 'pt-BR', resources: {} });
+  await initializeI18next({ lng: 'pt-BR', resources: {} });
 
   const account = await apiClient.sendRequest(REQUEST, token);
 

@@ -1,5 +1,5 @@
 /** Random use of two phones on a faulty network. SYNC_SEQUENCE_COUNT sets the number of runs. */
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createSimulation, FAULT_NAMES } from './simulation';
 import type { Step } from './simulation';
