@@ -46,6 +46,7 @@ export default function SignInScreen(): ReactNode {
       footer={<SubmitFooter label={t('access.signIn.submit')} {...submission} />}
     >
       <Intro
+        scene={hasSessionExpired ? undefined : 'private'}
         title={t(
           variant === 'professional' ? 'access.welcome.professionalSignIn' : 'access.signIn.title',
         )}

@@ -29,26 +29,7 @@ export default function WelcomeScreen(): ReactNode {
   }
 
   return (
-    <Screen
-      header={<ClientHeader leading={<Wordmark />} />}
-      contentContainerStyle={styles.content}
-      footer={
-        <>
-          <Button
-            label={t('access.welcome.haveInvitation')}
-            onPress={() => openScreen('/invite')}
-          />
-          <Button
-            variant="secondary"
-            label={t('access.welcome.professionalSignIn')}
-            onPress={() => openScreen('/sign-in?intent=professional')}
-          />
-          <View style={styles.signInLink}>
-            <SignInLink onPress={() => openScreen('/sign-in')} />
-          </View>
-        </>
-      }
-    >
+    <Screen header={<ClientHeader leading={<Wordmark />} />} contentContainerStyle={styles.content}>
       {isAccountDeleted && (
         <Notice
           icon="checkmark-circle"
@@ -61,13 +42,23 @@ export default function WelcomeScreen(): ReactNode {
         <Heading variant="display">{t('access.welcome.title')}</Heading>
         <Text color="textSecondary">{t('access.welcome.description')}</Text>
       </View>
+      {/* Not a footer: with large text, three fixed controls would cover the page. */}
+      <View style={styles.actions}>
+        <Button label={t('access.welcome.haveInvitation')} onPress={() => openScreen('/invite')} />
+        <Button
+          variant="secondary"
+          label={t('access.welcome.professionalSignIn')}
+          onPress={() => openScreen('/sign-in?intent=professional')}
+        />
+        <SignInLink onPress={() => openScreen('/sign-in')} />
+      </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingTop: SPACING.sm, paddingBottom: SPACING.md },
+  content: { paddingTop: SPACING.sm },
   pitch: { gap: SPACING.sm, marginTop: SPACING.xs },
-  // The link's touch target is taller than its text and already spaces it.
-  signInLink: { marginVertical: -SPACING.xs },
+  // The link's touch target is taller than its text, and stands in for the page's padding.
+  actions: { gap: SPACING.sm, marginTop: 'auto', marginBottom: -SPACING.lg },
 });

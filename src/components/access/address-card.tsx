@@ -2,30 +2,29 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/theme';
 
-/** The address that a code goes to, with a way to correct it. */
-export function AddressCard({
-  email,
-  onChange,
-}: {
+interface AddressCardProps {
   email: string;
   onChange: () => void;
-}): ReactNode {
+}
+
+/** The address that a code goes to, with a way to correct it. */
+export function AddressCard({ email, onChange }: AddressCardProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Card style={styles.card}>
       <Text variant="bodyBold" style={styles.email}>
         {email}
       </Text>
-      <Button
-        variant="secondary"
-        size="compact"
+      <IconButton
+        icon="create-outline"
+        size={22}
+        color="primary"
         label={t('access.code.changeEmail')}
-        accessibilityLabel={t('access.code.changeEmailLabel')}
         onPress={onChange}
       />
     </Card>
@@ -35,11 +34,10 @@ export function AddressCard({
 const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
-    rowGap: 0,
+    gap: 0,
     paddingVertical: SPACING.sm,
+    paddingRight: SPACING.xs,
   },
-  email: { flexShrink: 1, paddingVertical: SPACING.sm },
+  email: { flex: 1 },
 });

@@ -38,7 +38,11 @@ export function PasswordResetRequestForm({
       header={<ClientHeader />}
       footer={<SubmitFooter label={t('access.code.send')} {...submission} />}
     >
-      <Intro title={t('access.reset.title')} description={t('access.reset.description')} />
+      <Intro
+        scene="invitation"
+        title={t('access.reset.title')}
+        description={t('access.reset.description')}
+      />
       <EmailField
         control={form.control}
         name="email"

@@ -35,5 +35,5 @@ export function WelcomeHero(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, minHeight: 132, maxHeight: 380, borderRadius: RADIUS.sheet },
+  tile: { flexGrow: 1, minHeight: 112, maxHeight: 350, borderRadius: RADIUS.sheet },
 });

@@ -41,7 +41,11 @@ export function EmailCodeRequest({ email, onContinue }: EmailCodeRequestProps): 
         </>
       }
     >
-      <Intro title={t('account.confirm.title')} description={t('account.confirm.description')} />
+      <Intro
+        scene="invitation"
+        title={t('account.confirm.title')}
+        description={t('account.confirm.description')}
+      />
       <AddressCard email={email} onChange={() => router.replace('/account/email')} />
     </AccountScreen>
   );

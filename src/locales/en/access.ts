@@ -49,8 +49,7 @@ export const access = {
   code: {
     title: 'Check your e-mail',
     send: 'Send code',
-    changeEmail: 'Change',
-    changeEmailLabel: 'Change the address',
+    changeEmail: 'Change the address',
     missingTitle: 'No code?',
     resend: 'Send a new code',
     resent: 'A new code is on its way',

@@ -51,8 +51,7 @@ export const access: typeof english = {
   code: {
     title: 'Veja seu e-mail',
     send: 'Enviar código',
-    changeEmail: 'Trocar',
-    changeEmailLabel: 'Trocar o endereço',
+    changeEmail: 'Trocar o endereço',
     missingTitle: 'O código não chegou?',
     resend: 'Enviar outro código',
     resent: 'Um novo código está a caminho',
