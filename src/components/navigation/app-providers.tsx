@@ -3,6 +3,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { Provider as StoreProvider } from 'react-redux';
 
+import { AppSwitcherCover } from '@/components/app-switcher-cover';
 import { AdaptersContext } from '@/hooks/use-adapters';
 import type { Adapters } from '@/services/adapters';
 import type { AppStore } from '@/store/create-store';
@@ -19,6 +20,7 @@ export function AppProviders({ adapters, store, children }: AppProvidersProps): 
       <StoreProvider store={store}>
         <GestureHandlerRootView>
           <KeyboardProvider>{children}</KeyboardProvider>
+          <AppSwitcherCover />
         </GestureHandlerRootView>
       </StoreProvider>
     </AdaptersContext>
