@@ -13,13 +13,13 @@ const TRANSFORMED_PACKAGES = [
   'uqr',
 ];
 
-function createProject(platform) {
+function createProject(platform, ignoredPaths = []) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src', '<rootDir>/test'],
     testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
-    testPathIgnorePatterns: ['<rootDir>/test/contract/'],
+    testPathIgnorePatterns: ['<rootDir>/test/contract/', ...ignoredPaths],
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
     moduleNameMapper: {
@@ -33,5 +33,6 @@ function createProject(platform) {
 
 module.exports = {
   testTimeout: 60_000,
-  projects: [createProject('ios'), createProject('android')],
+  // test/config checks both native projects itself, so it runs once.
+  projects: [createProject('ios'), createProject('android', ['<rootDir>/test/config/'])],
 };
