@@ -4,6 +4,7 @@ import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DURATION_MS, FLOATING_SHADOW, RADIUS, SPACING } from '@/constants/theme';
+import { useIsConcealed } from '@/hooks/use-is-concealed';
 import { useTheme } from '@/hooks/use-theme';
 import { ToastContext } from '@/hooks/use-toast';
 
@@ -11,8 +12,8 @@ import { Icon } from './icon';
 import { Text } from './text';
 
 const VISIBLE_DURATION_MS = 3000;
-/** Clears a tab bar or a one-button footer. */
-const BOTTOM_OFFSET = 84;
+/** Clears a footer of two buttons, or a tab bar with a floating button above it. */
+const BOTTOM_OFFSET = 140;
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
   const theme = useTheme();
@@ -20,16 +21,15 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
   // An object, so that showing the same message again restarts the timer.
   const [toast, setToast] = useState<{ message: string } | null>(null);
 
-  const showToast = useCallback((message: string) => {
-    setToast({ message });
-    AccessibilityInfo.announceForAccessibility(message);
-  }, []);
+  const isConcealed = useIsConcealed();
+  const showToast = useCallback((message: string) => setToast({ message }), []);
 
   useEffect(() => {
-    if (!toast) return;
+    if (!toast || isConcealed) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(() => setToast(null), VISIBLE_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [toast]);
+  }, [toast, isConcealed]);
 
   return (
     <ToastContext value={showToast}>
