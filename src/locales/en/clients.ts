@@ -1,1 +1,52 @@
-export const clients = {};
+export const clients = {
+  unnamed: 'Client {{code}}',
+  invite: 'Invite',
+  status: { active: 'Active', ended: 'Ended' },
+  search: {
+    label: 'Search by alias',
+    clear: 'Clear search',
+    emptyTitle: 'No client matches',
+    emptyMessage: 'Check the spelling, or try a part of the alias.',
+    showAll: 'Show all clients',
+  },
+  empty: {
+    title: 'No clients yet — create an invitation',
+    message: 'A client appears here as soon as they use your link.',
+    action: 'Create an invitation',
+  },
+  row: {
+    checkInToday: 'Last check-in today',
+    checkInYesterday: 'Last check-in yesterday',
+    checkInOn: 'Last check-in {{date}}',
+    noCheckIns: 'No check-ins yet',
+    awaitingConsent: 'Awaiting consent',
+    linkedOn: 'Linked since {{date}}',
+    endedOn: 'Link ended {{date}}',
+    newCount_one: '{{count}} new',
+    newCount_other: '{{count}} new',
+    newEntries_one: '{{count}} new entry',
+    newEntries_other: '{{count}} new entries',
+  },
+  stale: {
+    offline: 'No connection. This list may be out of date.',
+    failed: 'This list could not be updated.',
+  },
+  alias: {
+    label: 'Alias (optional)',
+    placeholder: 'Initials or a nickname',
+    hint: 'Only you see it',
+    tooLong: 'Use at most {{limit}} characters.',
+    edit: 'Edit alias',
+    saved: 'Alias saved',
+  },
+  menu: { open: 'Client options' },
+  endLink: {
+    action: 'End link',
+    description: 'Stop reading this journal',
+    title: 'End the link with {{name}}?',
+    message:
+      'Your access to this journal stops at once, past entries included. The client keeps it. Linking again takes a new invitation.',
+    cancel: 'Keep the link',
+    done: 'Link ended',
+  },
+};
