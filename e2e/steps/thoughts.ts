@@ -44,7 +44,16 @@ export function createThoughtSteps(page: Page, t: TFunction) {
     await answerStep('behaviour', 'Reread my messages');
   }
 
+  /** From the detail screen, and back to it. */
+  async function editSituation(situation: string): Promise<void> {
+    await getButton(t('common.edit')).click();
+    await getField('situation').fill(situation);
+    await getButton(t('thoughts.wizard.saveChanges')).click();
+    await page.getByRole('heading', { name: situation }).waitFor();
+  }
+
   return {
+    editSituation,
     getButton,
     getField,
     goNext,

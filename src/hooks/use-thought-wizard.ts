@@ -27,6 +27,8 @@ export interface ThoughtWizard {
   fields: ThoughtLogFields;
   step: number;
   isDirty: boolean;
+  /** How many times an invalid answer has stopped the user. */
+  rejectionCount: number;
   saveStatus: 'idle' | 'saving' | 'saved' | 'failed';
   getVisibleError: (name: keyof ThoughtLogFields) => FieldReason | undefined;
   goBack: () => void;
@@ -55,7 +57,7 @@ export function useThoughtWizard({
   onSave,
 }: ThoughtWizardOptions): ThoughtWizard {
   const [step, setStep] = useState(initialStep);
-  const [rejectedStep, setRejectedStep] = useState<number | null>(null);
+  const [rejectedSteps, setRejectedSteps] = useState<number[]>([]);
   const [saveStatus, setSaveStatus] = useState<ThoughtWizard['saveStatus']>('idle');
   const { control, formState, handleSubmit, setValue, trigger } = useForm({
     defaultValues: initialFields,
@@ -70,13 +72,14 @@ export function useThoughtWizard({
   function showErrors(invalidStep: number): void {
     // On a small phone the keyboard would cover the message.
     Keyboard.dismiss();
-    setRejectedStep(invalidStep);
+    setRejectedSteps([...rejectedSteps, invalidStep]);
     setStep(invalidStep);
   }
 
   function getVisibleError(name: keyof ThoughtLogFields): FieldReason | undefined {
     const reason = errors[name]?.type as FieldReason | undefined;
-    const isVisible = reason && (rejectedStep === step || IMMEDIATE_REASONS.includes(reason));
+    const isVisible =
+      reason && (rejectedSteps.includes(step) || IMMEDIATE_REASONS.includes(reason));
     return isVisible ? reason : undefined;
   }
 
@@ -104,6 +107,7 @@ export function useThoughtWizard({
     fields,
     step,
     isDirty,
+    rejectionCount: rejectedSteps.length,
     saveStatus,
     getVisibleError,
     goBack: useCallback(() => setStep(step - 1), [step]),

@@ -5,7 +5,6 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
-import { ErrorState } from '@/components/ui/error-state';
 import { Notice } from '@/components/ui/notice';
 import { Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
 import { SPACING } from '@/constants/theme';
@@ -45,11 +44,14 @@ export function ThoughtListPlaceholder({
         />
       );
     case 'notOnPhone':
+    case 'error': {
+      const isOffline = status === 'notOnPhone';
       return (
         <EmptyState
-          scene="offline"
-          title={t('common.offlineTitle')}
-          message={t('thoughts.list.notOnPhone')}
+          scene={isOffline ? 'offline' : 'error'}
+          title={t(isOffline ? 'common.offlineTitle' : 'common.errorTitle')}
+          message={t(isOffline ? 'thoughts.list.notOnPhone' : 'thoughts.list.failed')}
+          // Secondary, because the floating button stays this screen's main action.
           action={{
             label: t('common.retry'),
             variant: 'secondary',
@@ -58,8 +60,7 @@ export function ThoughtListPlaceholder({
           }}
         />
       );
-    case 'error':
-      return <ErrorState error={{ code: 'service_unavailable' }} onRetry={onRetry} />;
+    }
   }
 }
 

@@ -42,8 +42,7 @@ export function ThoughtLogCard({
           <Text variant="small" color="textSecondary" style={styles.date}>
             {dateDetail === 'time' ? time : `${dayLabel}, ${time}`}
           </Text>
-          {log.flaggedForSession && <SessionBadge />}
-          {badge}
+          {log.flaggedForSession ? <SessionBadge /> : badge}
         </View>
         <Text variant="bodyBold" numberOfLines={2}>
           {getFirstLine(log.situation)}
@@ -52,6 +51,8 @@ export function ThoughtLogCard({
           {log.emotions.map((rating) => (
             <EmotionBadge key={rating.emotion} {...rating} />
           ))}
+          {/* The date leaves room for one badge only. */}
+          {log.flaggedForSession && <View style={styles.secondBadge}>{badge}</View>}
         </View>
       </Card>
     </Touchable>
@@ -75,4 +76,5 @@ const styles = StyleSheet.create({
   // As high as a badge, so the card keeps its height when the sync badge goes.
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6, minHeight: 24 },
   date: { flexGrow: 1 },
+  secondBadge: { marginLeft: 'auto', maxWidth: '100%' },
 });

@@ -38,7 +38,7 @@ export const thoughts = {
     },
     restructured: {
       question: 'Go further?',
-      hint: 'Three more questions can help you see this thought from another side. Stopping here is fine too.',
+      hint: 'Three more questions can show another side of this thought. It is fine to stop here.',
     },
     evidenceFor: {
       question: 'What supports this thought?',
@@ -51,7 +51,7 @@ export const thoughts = {
       hint: 'If someone you care about thought this, what would you remind them of?',
     },
     alternativeReading: {
-      question: 'How else could you see it?',
+      question: 'What is another way to see it?',
       placeholder: 'A sentence that takes both sides into account',
       hint: 'It does not need to be positive, only fair and believable to you.',
     },
@@ -115,6 +115,7 @@ export const thoughts = {
     notOnPhone:
       'Your earlier thought logs are not on this phone yet. You can still write a new one.',
     offline: 'You are offline. Older thought logs may be missing until you reconnect.',
+    failed: 'Your earlier thought logs did not load. You can still write a new one.',
     incomplete: 'Some thought logs may be missing, because the list did not load.',
   },
   detail: {

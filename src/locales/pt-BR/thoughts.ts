@@ -40,7 +40,7 @@ export const thoughts: typeof english = {
     },
     restructured: {
       question: 'Quer ir além?',
-      hint: 'Mais três perguntas podem ajudar a ver esse pensamento por outro lado. Parar por aqui também está bem.',
+      hint: 'Mais três perguntas podem mostrar outro lado desse pensamento. Tudo bem parar por aqui.',
     },
     evidenceFor: {
       question: 'O que apoia esse pensamento?',
@@ -116,6 +116,7 @@ export const thoughts: typeof english = {
     notOnPhone:
       'Seus registros anteriores ainda não estão neste celular. Mesmo assim, dá para escrever um novo.',
     offline: 'Você está sem conexão. Registros mais antigos podem faltar até ela voltar.',
+    failed: 'Seus registros anteriores não carregaram. Mesmo assim, dá para escrever um novo.',
     incomplete: 'Alguns registros podem estar faltando, porque a lista não carregou.',
   },
   detail: {

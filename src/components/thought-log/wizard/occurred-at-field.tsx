@@ -15,6 +15,8 @@ import { useDayLabel } from '@/hooks/use-day-label';
 import type { ThoughtWizard } from '@/hooks/use-thought-wizard';
 import { useToday } from '@/hooks/use-today';
 
+import { ErrorAnchor } from './error-anchor';
+
 type PickerMode = 'date' | 'time';
 
 /** A future time is kept and flagged, because the user may choose the day after the time. */
@@ -34,7 +36,7 @@ export function OccurredAtField({ wizard }: { wizard: ThoughtWizard }): ReactNod
   }
 
   return (
-    <View style={styles.field}>
+    <ErrorAnchor wizard={wizard} name="occurredAt">
       <View style={styles.row}>
         <Text variant="small" color="textSecondary">
           {t('thoughts.occurredAt.label')}
@@ -73,12 +75,17 @@ export function OccurredAtField({ wizard }: { wizard: ThoughtWizard }): ReactNod
           onCancel={() => setPickerMode(null)}
         />
       )}
-    </View>
+    </ErrorAnchor>
   );
 }
 
 const styles = StyleSheet.create({
-  field: { marginTop: -SPACING.sm },
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    marginTop: -SPACING.sm,
+  },
   button: { maxWidth: '100%' },
 });

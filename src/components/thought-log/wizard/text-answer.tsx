@@ -9,6 +9,8 @@ import { THOUGHT_TEXT_MAX_LENGTH } from '@/constants/limits';
 import type { TextStepField } from '@/domain/thought-log-wizard';
 import type { ThoughtWizard } from '@/hooks/use-thought-wizard';
 
+import { ErrorAnchor } from './error-anchor';
+
 /** The field's least height, as a share of the window's. */
 const HEIGHT_RATIO = 0.21;
 
@@ -40,21 +42,23 @@ export function TextAnswer({ wizard, name, status }: TextAnswerProps): ReactNode
 
   return (
     <>
-      <TextField
-        label={t(`thoughts.fields.${name}`)}
-        isLabelHidden
-        placeholder={t(`thoughts.steps.${name}.placeholder`)}
-        value={value}
-        onChangeText={onChange}
-        error={getErrorMessage()}
-        hint={status}
-        characterLimit={THOUGHT_TEXT_MAX_LENGTH}
-        multiline
-        scrollEnabled={false}
-        autoFocus={wasKeyboardOpen}
-        autoComplete="off"
-        style={{ minHeight: height * HEIGHT_RATIO }}
-      />
+      <ErrorAnchor wizard={wizard} name={name}>
+        <TextField
+          label={t(`thoughts.fields.${name}`)}
+          isLabelHidden
+          placeholder={t(`thoughts.steps.${name}.placeholder`)}
+          value={value}
+          onChangeText={onChange}
+          error={getErrorMessage()}
+          hint={status}
+          characterLimit={THOUGHT_TEXT_MAX_LENGTH}
+          multiline
+          scrollEnabled={false}
+          autoFocus={wasKeyboardOpen}
+          autoComplete="off"
+          style={{ minHeight: height * HEIGHT_RATIO }}
+        />
+      </ErrorAnchor>
       <Notice icon="bulb-outline" message={t(`thoughts.steps.${name}.hint`)} />
     </>
   );

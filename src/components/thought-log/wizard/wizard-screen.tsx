@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
@@ -7,12 +7,14 @@ import { LeaveDialog } from '@/components/ui/leave-dialog';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { BackButton } from '@/components/ui/screen-header';
+import { SPACING } from '@/constants/theme';
 import { countSteps, FIRST_STEP } from '@/domain/thought-log-wizard';
 import { useHardwareBack } from '@/hooks/use-hardware-back';
 import type { ThoughtWizard } from '@/hooks/use-thought-wizard';
 import { useToast } from '@/hooks/use-toast';
 import { playSaveHaptic } from '@/services/haptics';
 
+import { RevealContext } from './error-anchor';
 import { StepContent } from './step-content';
 import { StepProgress } from './step-progress';
 import { WizardFooter } from './wizard-footer';
@@ -38,15 +40,21 @@ export function WizardScreen({
   const { t } = useTranslation();
   const showToast = useToast();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const viewportHeight = useRef(0);
   const { step, saveStatus } = wizard;
   const isSaved = saveStatus === 'saved';
   const hasSaveFailed = saveStatus === 'failed';
 
   useHardwareBack(step > FIRST_STEP ? wizard.goBack : null);
 
-  useEffect(() => {
+  // A layout effect, so that it precedes the scroll to an error on the new step.
+  useLayoutEffect(() => {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
   }, [step, hasSaveFailed]);
+
+  function revealContent(bottom: number): void {
+    scrollRef.current?.scrollTo({ y: Math.max(bottom + SPACING.lg - viewportHeight.current, 0) });
+  }
 
   const finishWizard = useEffectEvent(() => {
     playSaveHaptic();
@@ -63,11 +71,14 @@ export function WizardScreen({
       header={<ClientHeader leading={<BackButton kind="close" />} />}
       footer={<WizardFooter wizard={wizard} />}
       scrollRef={scrollRef}
+      onLayout={({ nativeEvent }) => (viewportHeight.current = nativeEvent.layout.height)}
     >
       <StepProgress step={step} stepCount={countSteps(wizard.fields)} />
       {hasSaveFailed && <Notice tone="error" message={t('thoughts.wizard.saveFailed')} />}
       {children}
-      <StepContent key={step} wizard={wizard} draftStatus={draftStatus} />
+      <RevealContext value={revealContent}>
+        <StepContent key={step} wizard={wizard} draftStatus={draftStatus} />
+      </RevealContext>
       <LeaveDialog hasUnsavedChanges={hasUnsavedChanges && !isSaved} />
     </Screen>
   );
