@@ -46,7 +46,14 @@ class Api(APIFlask):
 
 def create_api() -> Api:
     """Build the routes alone, which is all that `flask spec` needs."""
-    app = Api("entretempo", title="Entretempo API", version="1.0.0", spec_path=None, docs_path=None)
+    app = Api(
+        "entretempo",
+        title="Entretempo API",
+        version="1.0.0",
+        spec_path=None,
+        docs_path=None,
+        static_folder=None,  # type: ignore[arg-type]
+    )
     for module in (
         health,
         auth_routes,

@@ -6,7 +6,7 @@ import click
 from pydantic import TypeAdapter, ValidationError
 
 
-class SchemaParameter(click.ParamType):
+class SchemaParameter(click.ParamType[str]):
     def __init__(self, field_type: Any, name: str = "text") -> None:
         self.name = name
         self.adapter: TypeAdapter[str] = TypeAdapter(field_type)

@@ -18,6 +18,9 @@ from flask import Flask, Response, g, has_request_context, request
 
 logger = logging.getLogger(__name__)
 
+# The messages of these loggers never hold request data.
+UNREDACTED_LOGGERS = ("entretempo", "alembic", "flask_migrate")
+
 LOG_CONFIG: dict[str, Any] = {
     "version": 1,
     "disable_existing_loggers": False,
@@ -41,7 +44,7 @@ class RedactingFormatter(logging.Formatter):
             "logger": record.name,
             "message": get_safe_message(record),
         }
-        if is_own_record(record):
+        if record.name == logger.name:
             entry.update(getattr(record, "fields", {}))
         if has_request_context():
             entry["request_id"] = g.get("request_id")
@@ -50,14 +53,10 @@ class RedactingFormatter(logging.Formatter):
         return json.dumps(entry)
 
 
-def is_own_record(record: logging.LogRecord) -> bool:
-    return record.name.startswith("entretempo")
-
-
 def get_safe_message(record: logging.LogRecord) -> str:
     """Libraries put request data into warnings and errors, so only the template of one is kept."""
-    is_lifecycle_record = record.levelno == logging.INFO and record.name in LOG_CONFIG["loggers"]
-    if is_own_record(record) or is_lifecycle_record:
+    is_lifecycle_record = record.levelno == logging.INFO and record.name == "gunicorn.error"
+    if record.name.startswith(UNREDACTED_LOGGERS) or is_lifecycle_record:
         return record.getMessage()
     if record.args:
         return str(record.msg)

@@ -29,7 +29,7 @@ def init_openapi(app: APIFlask) -> None:
     app.spec_processor(complete_document)
 
 
-def complete_document(document: dict[str, Any]) -> dict[str, Any]:
+def complete_document(document: Any) -> dict[str, Any]:
     schemas = document["components"]["schemas"]
     for model in (ErrorResponse, LiveEvent):
         schema = model.model_json_schema(ref_template=SCHEMA_PATH + "{model}")

@@ -5,7 +5,7 @@ import math
 import time
 from collections.abc import Callable
 from contextlib import suppress
-from typing import ParamSpec, TypeVar
+from typing import Any
 
 import limits
 from flask import Flask, Response, request
@@ -16,9 +16,7 @@ from entretempo.encryption import compute_keyed_hash
 from entretempo.errors import ErrorCode
 from entretempo.settings import REDIS_TIMEOUTS, Settings
 
-P = ParamSpec("P")
-R = TypeVar("R")
-Decorator = Callable[[Callable[P, R]], Callable[P, R]]
+Decorator = Callable[[Callable[..., Any]], Callable[..., Any]]
 
 ACCOUNT_GUESS_LIMIT = "10 per 15 minutes"
 # Mobile carriers put many phones behind one address.
@@ -78,7 +76,7 @@ limit_address_guesses = limiter.shared_limit(
 )
 
 
-def limit_guesses(scope: str, get_email: Callable[[], str]) -> Decorator[P, R]:
+def limit_guesses(scope: str, get_email: Callable[[], str]) -> Decorator:
     """Count wrong guesses. Passwords and codes have a `scope` each, so a reset stays possible."""
     limit_account = limiter.shared_limit(
         ACCOUNT_GUESS_LIMIT,
@@ -89,7 +87,7 @@ def limit_guesses(scope: str, get_email: Callable[[], str]) -> Decorator[P, R]:
     return lambda view: limit_address_guesses(limit_account(view))
 
 
-def limit_mail(get_email: Callable[[], str]) -> Decorator[P, R]:
+def limit_mail(get_email: Callable[[], str]) -> Decorator:
     limit_address = limiter.shared_limit(ADDRESS_MAIL_LIMIT, scope="mail", deduct_when=is_success)
     limit_account = limiter.shared_limit(
         ACCOUNT_MAIL_LIMIT,

@@ -45,25 +45,27 @@ def refresh_session() -> AuthSession:
 @blueprint.post("/logout")
 @require_role(*Role, consent=False)
 @blueprint.output({}, 204)
-def sign_out() -> None:
+def sign_out() -> str:
     """End the session."""
     sessions.end_session(get_caller().session_id)
+    return ""
 
 
 @blueprint.post("/password-reset")
 @blueprint.input(EmailInput, arg_name="body")
 @blueprint.output({}, 204)
 @limit_mail(get_submitted_email)
-def request_password_reset(body: EmailInput) -> None:
+def request_password_reset(body: EmailInput) -> str:
     """Mail a reset code if the address is a confirmed one. The answer is the same for any."""
     service.request_password_reset(body.email, get_request_language())
+    return ""
 
 
 @blueprint.post("/password-reset/confirm")
 @blueprint.input(PasswordResetInput, arg_name="body")
 @blueprint.output({}, 204)
 @limit_guesses("code", get_submitted_email)
-def reset_password(body: PasswordResetInput) -> Response | None:
+def reset_password(body: PasswordResetInput) -> Response | str:
     """Set a new password with a mailed code, and end every session.
 
     Errors: 422 `verification_code_invalid`.
@@ -72,4 +74,4 @@ def reset_password(body: PasswordResetInput) -> Response | None:
         # Returned, not raised, so that the counted attempt is committed.
         return ApiError(ErrorCode.VERIFICATION_CODE_INVALID).create_response()
     clear_password_guesses(body.email)
-    return None
+    return ""

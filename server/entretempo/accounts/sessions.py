@@ -34,16 +34,20 @@ class Caller:
     linked_psychologist_id: UUID | None
 
 
+def get_token_key() -> jwt.Key:
+    return jwt.Key.from_secret(get_settings().secret_key.get_secret_value(), TOKEN_ALGORITHM)
+
+
 def encode_token(user_id: UUID, session_id: UUID) -> str:
     """The token has no `exp`: the row holds the expiry, so a lost refresh response is harmless."""
     claims = {"sub": str(user_id), "sid": str(session_id)}
-    return jwt.encode(claims, get_settings().secret_key.get_secret_value(), TOKEN_ALGORITHM)
+    return jwt.encode(claims, get_token_key(), TOKEN_ALGORITHM)
 
 
 def decode_token(token: str) -> tuple[UUID, UUID]:
     """Return the user id and session id of a correctly signed token."""
     try:
-        claims = jwt.decode(token, get_settings().secret_key.get_secret_value(), [TOKEN_ALGORITHM])
+        claims = jwt.decode(token, get_token_key(), [TOKEN_ALGORITHM])
     except (jwt.InvalidTokenError, UnicodeError):
         raise ApiError(ErrorCode.SESSION_EXPIRED) from None
     return UUID(claims["sub"]), UUID(claims["sid"])

@@ -1,4 +1,4 @@
-"""Background jobs. Their arguments pass through Redis, so they are ids, never codes or addresses."""
+"""Background jobs. Arguments pass through Redis, so they are ids, never codes or addresses."""
 
 from datetime import timedelta
 from uuid import UUID

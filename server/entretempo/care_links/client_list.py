@@ -24,7 +24,8 @@ SELECT_CLIENTS = sa.text("""
                 AS last_check_in_day,
             NOT EXISTS (
                 SELECT FROM consents
-                WHERE client_id = link.client_id AND version = (SELECT get_current_consent_version())
+                WHERE client_id = link.client_id
+                    AND version = (SELECT get_current_consent_version())
             ) AS awaiting_consent,
             (
                 SELECT count(*) FROM check_ins

@@ -31,14 +31,16 @@ def rename_link(link_id: UUID, body: LinkAlias) -> LinkAlias:
 @blueprint.post("/links/<uuid:link_id>/viewed")
 @require_role(Role.PSYCHOLOGIST)
 @blueprint.output({}, 204)
-def mark_link_viewed(link_id: UUID) -> None:
+def mark_link_viewed(link_id: UUID) -> str:
     """Reset the link's `newEntryCount`."""
     service.mark_link_viewed(service.get_link(link_id, get_caller().id))
+    return ""
 
 
 @blueprint.post("/links/<uuid:link_id>/end")
 @require_role(*Role, consent=False)
 @blueprint.output({}, 204)
-def end_link(link_id: UUID) -> None:
+def end_link(link_id: UUID) -> str:
     """End the link from either side. Repeatable."""
     service.end_link(service.get_link(link_id, get_caller().id))
+    return ""

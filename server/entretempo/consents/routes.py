@@ -48,8 +48,9 @@ def accept_consent(body: ConsentInput) -> Account:
 @blueprint.post("/decline")
 @require_role(Role.CLIENT, consent=False)
 @blueprint.output({}, 204)
-def decline_consent() -> None:
+def decline_consent() -> str:
     """Delete an account that never consented. For any other, only end the session."""
     caller = get_caller()
     if not delete_client_without_consent(caller.id):
         end_session(caller.session_id)
+    return ""

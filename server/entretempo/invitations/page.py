@@ -46,7 +46,8 @@ def show_invitation_page(code: str) -> Response:
     )
     response.headers["Content-Security-Policy"] = (
         f"default-src 'none'; style-src 'nonce-{nonce}'; script-src 'nonce-{nonce}'; "
-        "font-src 'self'; img-src data:; base-uri 'none'; form-action 'none'; frame-ancestors 'none'"
+        "font-src 'self'; img-src data:; "
+        "base-uri 'none'; form-action 'none'; frame-ancestors 'none'"
     )
     # The address holds the code, which must reach neither an app store nor a search engine.
     response.headers["Referrer-Policy"] = "no-referrer"

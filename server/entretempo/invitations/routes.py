@@ -40,12 +40,13 @@ def list_invitations() -> InvitationList:
 @blueprint.delete("/<uuid:code_or_id>")
 @require_role(Role.PSYCHOLOGIST)
 @blueprint.output({}, 204)
-def revoke_invitation(code_or_id: UUID) -> None:
+def revoke_invitation(code_or_id: UUID) -> str:
     """Revoke a pending invitation by its id.
 
     Errors: 409 `invitation_not_pending`.
     """
     service.revoke_invitation(get_caller().id, invitation_id=code_or_id)
+    return ""
 
 
 @blueprint.get("/<code_or_id>")

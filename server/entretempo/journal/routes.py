@@ -1,3 +1,4 @@
+from typing import Any
 from uuid import UUID
 
 from apiflask import APIBlueprint
@@ -13,7 +14,7 @@ from entretempo.journal.schemas import (
     CheckInPage,
     History,
     HistoryQuery,
-    PageQuery,
+    ReaderPageQuery,
     ReaderQuery,
     ThoughtLog,
     ThoughtLogInput,
@@ -24,7 +25,7 @@ from entretempo.schemas import FieldReason
 
 blueprint = APIBlueprint("journal", __name__)
 
-KNOWN_LOG_RESPONSE = {
+KNOWN_LOG_RESPONSE: Any = {
     "description": "The id was known. The version with the latest `updatedAt`.",
     "content": {"application/json": {"schema": {"$ref": "#/components/schemas/ThoughtLog"}}},
 }
@@ -44,9 +45,9 @@ def save_check_in(body: CheckInInput) -> CheckIn:
 
 @blueprint.get("/checkins")
 @require_role(*Role)
-@blueprint.input(PageQuery, location="query", arg_name="query")
+@blueprint.input(ReaderPageQuery, location="query", arg_name="query")
 @blueprint.output(CheckInPage)
-def list_check_ins(query: PageQuery) -> CheckInPage:
+def list_check_ins(query: ReaderPageQuery) -> CheckInPage:
     """List check-ins, newest first."""
     client_id = authorize_reader(get_caller(), query.client_id)
     return check_ins.get_check_in_page(client_id, query.cursor, query.limit)
@@ -68,9 +69,9 @@ def get_history(query: HistoryQuery) -> History:
 
 @blueprint.get("/thoughtlogs")
 @require_role(*Role)
-@blueprint.input(PageQuery, location="query", arg_name="query")
+@blueprint.input(ReaderPageQuery, location="query", arg_name="query")
 @blueprint.output(ThoughtLogPage)
-def list_thought_logs(query: PageQuery) -> ThoughtLogPage:
+def list_thought_logs(query: ReaderPageQuery) -> ThoughtLogPage:
     """List thought logs by `occurredAt`, newest first."""
     client_id = authorize_reader(get_caller(), query.client_id)
     return thought_logs.get_thought_log_page(client_id, query.cursor, query.limit)
@@ -117,6 +118,7 @@ def update_thought_log(log_id: UUID, body: ThoughtLogInput) -> ThoughtLog:
 @blueprint.delete("/thoughtlogs/<uuid:log_id>")
 @require_role(Role.CLIENT)
 @blueprint.output({}, 204)
-def delete_thought_log(log_id: UUID) -> None:
+def delete_thought_log(log_id: UUID) -> str:
     """Delete a thought log for good. Repeatable."""
     thought_logs.delete_thought_log(get_caller(), log_id)
+    return ""

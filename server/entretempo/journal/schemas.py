@@ -116,9 +116,13 @@ class HistoryQuery(ReaderQuery):
     month: str = Field(pattern=r"^[1-8][0-9]{3}-(0[1-9]|1[0-2])$", description="YYYY-MM")
 
 
-class PageQuery(ReaderQuery):
+class PageQuery(Schema):
     cursor: str | None = Field(default=None, description="The previous page's `nextCursor`.")
     limit: int = Field(default=DEFAULT_PAGE_SIZE, ge=1, le=MAX_PAGE_SIZE)
+
+
+class ReaderPageQuery(PageQuery, ReaderQuery):
+    pass
 
 
 class CheckInPage(Schema):

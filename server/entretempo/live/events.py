@@ -9,7 +9,6 @@ from uuid import UUID
 
 import sqlalchemy as sa
 from flask import Flask, current_app
-from pydantic import ConfigDict
 from pydantic.json_schema import SkipJsonSchema
 
 from entretempo.accounts.sessions import list_session_ids
@@ -31,8 +30,6 @@ class LiveResource(StrEnum):
 
 class LiveEvent(Schema):
     """The payload of the Socket.IO event `changed`."""
-
-    model_config = ConfigDict(frozen=True)
 
     resource: LiveResource
     client_id: UUID | SkipJsonSchema[None] = None
@@ -72,9 +69,10 @@ class EventPublisher:
             session_ids = list_session_ids({psychologist_id for psychologist_id, _, _ in batch})
             db.session.commit()
         for psychologist_id, resource, client_id in batch:
-            if rooms := [str(session_id) for session_id in session_ids.get(psychologist_id, [])]:
+            for session_id in session_ids.get(psychologist_id, []):
                 event = LiveEvent(resource=resource, client_id=client_id)
-                socketio.emit("changed", event.model_dump(mode="json", exclude_none=True), to=rooms)
+                payload = event.model_dump(mode="json", exclude_none=True)
+                socketio.emit("changed", payload, to=str(session_id))
 
 
 def init_events(app: Flask) -> None:

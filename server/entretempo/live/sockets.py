@@ -1,6 +1,7 @@
 """The Socket.IO endpoint: who may connect, and how many at once."""
 
 import logging
+import re
 import socket
 import threading
 from collections.abc import Iterable
@@ -9,9 +10,9 @@ from urllib.parse import urlsplit
 from wsgiref.types import StartResponse, WSGIApplication, WSGIEnvironment
 
 from flask import Flask, Response, request
-from flask_socketio import ConnectionRefusedError as SocketRefusedError
 from flask_socketio import SocketIO, join_room
 from socketio import RedisManager
+from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
 
 from entretempo.accounts.models import Role
 from entretempo.accounts.sessions import authenticate_token
@@ -56,6 +57,10 @@ def close_connection(environ: WSGIEnvironment) -> None:
         connection.shutdown(socket.SHUT_RDWR)
 
 
+def get_hostname(address: str) -> str:
+    return re.sub(r"^\w+://|:\d+$", "", address).lower()
+
+
 def init_sockets(app: Flask, settings: Settings) -> None:
     public_url = urlsplit(str(settings.public_base_url))
     allowed_origins = {
@@ -64,15 +69,16 @@ def init_sockets(app: Flask, settings: Settings) -> None:
     }
 
     def is_allowed_origin(origin: str | None, environ: WSGIEnvironment) -> bool:
-        # Native clients send the address they connect to. A TLS proxy changes its scheme.
-        host = (origin or "").partition("://")[2]
-        return origin in allowed_origins or host == environ.get("HTTP_HOST")
+        # Native clients send the address they connect to. A proxy can change its scheme and port.
+        is_own_host = get_hostname(origin or "") == get_hostname(environ.get("HTTP_HOST", ""))
+        return is_own_host or origin in allowed_origins
 
-    socketio.init_app(
+    # The stubs lack the options that Flask-SocketIO passes on to Engine.IO.
+    socketio.init_app(  # type: ignore[call-arg]
         app,
         async_mode="threading",
         transports=["websocket"],
-        cors_allowed_origins=is_allowed_origin,
+        cors_allowed_origins=is_allowed_origin,  # type: ignore[arg-type]
         max_http_buffer_size=MAX_MESSAGE_BYTES,
         manage_session=False,
         client_manager=RedisManager(

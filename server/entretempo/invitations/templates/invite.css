@@ -42,6 +42,11 @@
   margin: 0;
 }
 
+::selection {
+  background: var(--primary);
+  color: var(--on-primary);
+}
+
 body {
   max-width: 28rem;
   margin: 0 auto;
