@@ -1,6 +1,7 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
 
+import { AppLockGate } from '@/components/lock/app-lock-gate';
 import { NavigationTheme } from '@/components/navigation/navigation-theme';
 import { RootNavigator } from '@/components/navigation/root-navigator';
 import { StorageErrorScreen } from '@/components/navigation/storage-error-screen';
@@ -15,7 +16,7 @@ import { selectAccessLevel } from '@/store/session';
 export { CrashScreen as ErrorBoundary } from '@/components/navigation/crash-screen';
 
 export default function RootLayout(): ReactNode {
-  const { screenPrivacy } = useAdapters();
+  const { screenPrivacy, exportFiles } = useAdapters();
   const accessLevel = useAppSelector(selectAccessLevel);
   const isReady = useAppFonts() && accessLevel !== 'launching';
   useStoreLifecycle();
@@ -26,6 +27,11 @@ export default function RootLayout(): ReactNode {
     void screenPrivacy.enableProtection();
   }, [screenPrivacy]);
 
+  // Exports are unencrypted. After a failure the next launch tries again.
+  useEffect(() => {
+    exportFiles.deleteTemporaryFiles().catch(() => undefined);
+  }, [exportFiles]);
+
   useEffect(() => {
     if (isReady) SplashScreen.hide();
   }, [isReady]);
@@ -35,9 +41,15 @@ export default function RootLayout(): ReactNode {
 
   return (
     <NavigationTheme>
-      <ToastProvider>
-        {accessLevel === 'storageError' ? <StorageErrorScreen /> : <RootNavigator />}
-      </ToastProvider>
+      {accessLevel === 'storageError' ? (
+        <StorageErrorScreen />
+      ) : (
+        <AppLockGate>
+          <ToastProvider>
+            <RootNavigator />
+          </ToastProvider>
+        </AppLockGate>
+      )}
     </NavigationTheme>
   );
 }

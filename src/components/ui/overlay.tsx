@@ -5,6 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/constants/theme';
+import { useIsConcealed } from '@/hooks/use-is-concealed';
 import { useTheme } from '@/hooks/use-theme';
 
 interface OverlayProps {
@@ -19,6 +20,9 @@ export function Overlay({ label, position, onClose, children }: OverlayProps): R
   const theme = useTheme();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  // A native modal would stay on top of the app lock.
+  if (useIsConcealed()) return null;
+
   return (
     <Modal
       aria-label={label}

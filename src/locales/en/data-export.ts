@@ -1,1 +1,40 @@
-export const dataExport = {};
+export const dataExport = {
+  title: 'Download my data',
+  description: 'Your journal is yours. Keep a copy whenever you like.',
+  unsent_one: '{{count}} entry is still waiting to sync, so it will not be in the files.',
+  unsent_other: '{{count}} entries are still waiting to sync, so they will not be in the files.',
+  unprotected: 'The files have no password. Anyone who gets one can read it.',
+  failed: 'The file could not be made. Check your connection and the phone’s free space.',
+  shareFailed: 'The share sheet did not open. Please try again.',
+  preparing: 'Preparing the file',
+  ready: 'The file is ready.',
+  pdf: {
+    title: 'Journal to read',
+    description: 'A PDF of your check-ins and thought logs, day by day. Good for printing.',
+    action: 'Create PDF',
+    share: 'Save or share the PDF',
+    parts:
+      'Your journal is long, so it comes in {{fileCount}} files. Tap each one to save or share it.',
+    part: 'Part {{partNumber}}',
+  },
+  json: {
+    title: 'Complete data',
+    description: 'A JSON file of your account, consents, links and entries, for other programs.',
+    action: 'Download JSON',
+    share: 'Save or share the JSON',
+  },
+  document: {
+    title: 'My journal',
+    createdOn: 'Created on {{date}}',
+    period: '{{firstDay}} to {{lastDay}}',
+    checkInCount_zero: 'No check-ins',
+    checkInCount_one: '{{count}} check-in',
+    checkInCount_other: '{{count}} check-ins',
+    thoughtLogCount_zero: 'No thought logs',
+    thoughtLogCount_one: '{{count}} thought log',
+    thoughtLogCount_other: '{{count}} thought logs',
+    thoughtLog: 'Thought log',
+    empty: 'There are no entries yet.',
+    note: 'This document holds sensitive health data. It is a personal journal, not a clinical record. Dates and times are those of the phone when each entry was made.',
+  },
+};
