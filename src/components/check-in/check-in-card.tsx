@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { EmotionGlyph } from '@/components/emotion/emotion-glyph';
 import { Card } from '@/components/ui/card';
@@ -12,10 +12,13 @@ import type { CheckInInput } from '@/types/api';
 
 import { IntensityMeter } from './intensity-meter';
 
+// `nameWidth` fits the longest emotion name at font scale 1.
 const APPEARANCES = {
-  compact: { glyphSize: 52, nameVariant: 'heading' },
-  large: { glyphSize: 88, nameVariant: 'title' },
+  compact: { glyphSize: 52, nameVariant: 'heading', nameWidth: 130 },
+  large: { glyphSize: 88, nameVariant: 'title', nameWidth: 180 },
 } as const;
+/** A narrower window has no room for the longest name beside the large glyph. */
+const MIN_LARGE_WINDOW_WIDTH = 360;
 
 interface CheckInCardProps {
   checkIn: Pick<CheckInInput, 'emotion' | 'intensity' | 'note' | 'updatedAt'>;
@@ -37,7 +40,9 @@ export function CheckInCard({
 }: CheckInCardProps): ReactNode {
   const { t } = useTranslation();
   const theme = useTheme();
-  const { glyphSize, nameVariant } = APPEARANCES[size];
+  const { width, fontScale } = useWindowDimensions();
+  const { glyphSize, nameVariant, nameWidth } =
+    APPEARANCES[width < MIN_LARGE_WINDOW_WIDTH ? 'compact' : size];
 
   return (
     <Card style={{ backgroundColor: theme.emotions[emotion].fills[0] }}>
@@ -49,7 +54,7 @@ export function CheckInCard({
       </View>
       <View style={styles.summary}>
         <EmotionGlyph emotion={emotion} size={glyphSize} />
-        <View style={styles.rating}>
+        <View style={[styles.rating, { flexBasis: nameWidth * fontScale }]}>
           <Text variant={nameVariant}>{t(`emotions.names.${emotion}`)}</Text>
           <IntensityMeter emotion={emotion} intensity={intensity} />
         </View>
