@@ -19,7 +19,7 @@ export default function ResetPasswordScreen(): ReactNode {
   ) : (
     <PasswordResetRequestForm
       initialEmail={email}
-      onSent={(recipient) => setProgress({ email: recipient, isCodeSent: true })}
+      onContinue={(recipient) => setProgress({ email: recipient, isCodeSent: true })}
     />
   );
 }

@@ -45,6 +45,11 @@ export default function ChangeEmailScreen(): ReactNode {
         control={form.control}
         name="email"
         label={t('account.email.label')}
+        hint={
+          account?.pendingEmail
+            ? t('account.email.cancelPending', { email: account.email })
+            : undefined
+        }
         onSubmitEditing={() => form.setFocus('password')}
       />
       <PasswordField

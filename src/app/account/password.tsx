@@ -9,15 +9,16 @@ import { Footnote } from '@/components/ui/footnote';
 import { useCredentialMessages } from '@/hooks/use-credential-messages';
 import { useGoBack } from '@/hooks/use-go-back';
 import { useRequestForm } from '@/hooks/use-request-form';
-import { useAppDispatch } from '@/hooks/use-store';
+import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { useToast } from '@/hooks/use-toast';
-import { changePassword } from '@/store/session';
+import { changePassword, selectAccount } from '@/store/session';
 
 export default function ChangePasswordScreen(): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const goBack = useGoBack();
   const showToast = useToast();
+  const canResetPassword = useAppSelector(selectAccount)?.emailConfirmed;
   const { describePassword, describeCurrentPasswordError } = useCredentialMessages();
   const { form, ...submission } = useRequestForm({
     defaultValues: { currentPassword: '', newPassword: '' },
@@ -50,7 +51,10 @@ export default function ChangePasswordScreen(): ReactNode {
         label={t('access.fields.newPassword')}
         onSubmitEditing={submission.submit}
       />
-      <Footnote icon="help-circle-outline" text={t('account.password.forgotten')} />
+      <Footnote
+        icon="help-circle-outline"
+        text={t(`account.password.${canResetPassword ? 'forgotten' : 'forgottenUnconfirmed'}`)}
+      />
     </AccountScreen>
   );
 }

@@ -32,5 +32,5 @@ export function Intro({ title, description, scene }: IntroProps): ReactNode {
 
 const styles = StyleSheet.create({
   intro: { gap: SPACING.xs },
-  illustration: { alignItems: 'center', marginBottom: SPACING.screen },
+  illustration: { marginTop: SPACING.xs, marginBottom: SPACING.screen },
 });

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ClientHeader } from '@/components/help/client-header';
+import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import { normalizeEmail } from '@/domain/validation';
 import { useCredentialMessages } from '@/hooks/use-credential-messages';
@@ -14,12 +15,12 @@ import { SubmitFooter } from './submit-footer';
 
 interface PasswordResetRequestFormProps {
   initialEmail: string;
-  onSent: (email: string) => void;
+  onContinue: (email: string) => void;
 }
 
 export function PasswordResetRequestForm({
   initialEmail,
-  onSent,
+  onContinue,
 }: PasswordResetRequestFormProps): ReactNode {
   const { t } = useTranslation();
   const { describeEmail } = useCredentialMessages();
@@ -28,7 +29,7 @@ export function PasswordResetRequestForm({
     defaultValues: { email: initialEmail },
     onSubmit: async ({ email }) => {
       await requestPasswordReset(email).unwrap();
-      onSent(normalizeEmail(email));
+      onContinue(normalizeEmail(email));
     },
     getFieldMessages: ({ fields }) => ({ email: describeEmail(fields?.email) }),
   });
@@ -48,6 +49,12 @@ export function PasswordResetRequestForm({
         name="email"
         returnKeyType="send"
         onSubmitEditing={submission.submit}
+      />
+      {/* A phone short of memory restarts the app while the user reads the message. */}
+      <Button
+        variant="text"
+        label={t('access.code.haveCode')}
+        onPress={() => void form.handleSubmit(({ email }) => onContinue(normalizeEmail(email)))()}
       />
     </Screen>
   );

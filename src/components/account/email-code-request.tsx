@@ -37,7 +37,7 @@ export function EmailCodeRequest({ email, onContinue }: EmailCodeRequestProps): 
             isSubmitting={isRunning}
             error={error}
           />
-          <Button variant="text" label={t('account.confirm.haveCode')} onPress={onContinue} />
+          <Button variant="text" label={t('access.code.haveCode')} onPress={onContinue} />
         </>
       }
     >

@@ -7,7 +7,8 @@ export const access = {
     haveInvitation: 'I have an invitation',
     professionalSignIn: 'Professional sign-in',
     deletedTitle: 'Your account was deleted',
-    deletedMessage: 'Everything in it is gone from the server and from this phone.',
+    deletedMessage:
+      'Your journal and your sign-in were removed from the server and from this phone.',
   },
   fields: {
     email: 'E-mail',
@@ -51,6 +52,7 @@ export const access = {
     send: 'Send code',
     changeEmail: 'Change the address',
     missingTitle: 'No code?',
+    haveCode: 'I already have a code',
     resend: 'Send a new code',
     resent: 'A new code is on its way',
   },

@@ -17,7 +17,6 @@ export const account = {
     title: 'Confirm your e-mail',
     description:
       'We will send a code to this address. Once it is confirmed, you can get back in if you forget your password.',
-    haveCode: 'I already have a code',
     sentTo: 'Enter the code we sent to this address. It works for 15 minutes.',
     pendingNote: 'Until then, you still sign in with {{email}}.',
     noCodeMessage: 'Look in your spam folder, and check that the address above is right.',
@@ -29,12 +28,15 @@ export const account = {
     title: 'Change e-mail',
     description: 'We will send a code to the new address. It applies once you confirm it.',
     label: 'New e-mail',
+    cancelPending: 'To cancel the change that is waiting, enter {{email}}.',
     unchanged: 'This is already your e-mail.',
   },
   password: {
     title: 'Change password',
     description: 'You stay signed in here. Any other phone will have to sign in again.',
     forgotten: 'Forgot the current one? Sign out and choose “Forgot your password?”.',
+    forgottenUnconfirmed:
+      'Forgot the current one? Confirm your e-mail before you sign out, or you cannot reset it.',
     current: 'Current password',
     submit: 'Save password',
     done: 'Password changed',

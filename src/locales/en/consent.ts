@@ -25,7 +25,7 @@ export const consent = {
   declineFirst: {
     title: 'Decline the consent?',
     message:
-      'The sign-in you created will be deleted, and nothing about you is kept. To come back, you will need a new invitation.',
+      'The sign-in you created will be deleted, with your e-mail address. To come back, you will need a new invitation.',
     confirm: 'Decline and delete',
   },
   declineLater: {

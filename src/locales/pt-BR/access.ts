@@ -9,7 +9,7 @@ export const access: typeof english = {
     haveInvitation: 'Tenho um convite',
     professionalSignIn: 'Acesso profissional',
     deletedTitle: 'Sua conta foi excluída',
-    deletedMessage: 'Tudo o que havia nela foi apagado do servidor e deste celular.',
+    deletedMessage: 'Seu diário e seu acesso foram apagados do servidor e deste celular.',
   },
   fields: {
     email: 'E-mail',
@@ -53,6 +53,7 @@ export const access: typeof english = {
     send: 'Enviar código',
     changeEmail: 'Trocar o endereço',
     missingTitle: 'O código não chegou?',
+    haveCode: 'Já tenho um código',
     resend: 'Enviar outro código',
     resent: 'Um novo código está a caminho',
   },

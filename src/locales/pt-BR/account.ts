@@ -19,7 +19,6 @@ export const account: typeof english = {
     title: 'Confirme seu e-mail',
     description:
       'Vamos enviar um código para este endereço. Com ele confirmado, você recupera o acesso se esquecer a senha.',
-    haveCode: 'Já tenho um código',
     sentTo: 'Digite o código que enviamos para este endereço. Ele vale por 15 minutos.',
     pendingNote: 'Até lá, você continua entrando com {{email}}.',
     noCodeMessage: 'Olhe a caixa de spam e confira se o endereço acima está certo.',
@@ -32,12 +31,15 @@ export const account: typeof english = {
     description:
       'Vamos enviar um código ao novo endereço. Ele passa a valer quando você confirmar.',
     label: 'Novo e-mail',
+    cancelPending: 'Para desistir da troca pendente, digite {{email}}.',
     unchanged: 'Este já é o seu e-mail.',
   },
   password: {
     title: 'Trocar senha',
     description: 'Neste celular nada muda. Em qualquer outro, será preciso entrar de novo.',
     forgotten: 'Esqueceu a atual? Saia da conta e toque em “Esqueceu a senha?”.',
+    forgottenUnconfirmed:
+      'Esqueceu a atual? Confirme seu e-mail antes de sair, ou não dará para criar outra.',
     current: 'Senha atual',
     submit: 'Salvar senha',
     done: 'Senha alterada',

@@ -27,7 +27,7 @@ export const consent: typeof english = {
   declineFirst: {
     title: 'Recusar o consentimento?',
     message:
-      'O acesso que você criou será excluído, e nada sobre você fica guardado. Para voltar, será preciso um novo convite.',
+      'O acesso que você criou será excluído, junto com o seu e-mail. Para voltar, será preciso um novo convite.',
     confirm: 'Recusar e excluir',
   },
   declineLater: {
