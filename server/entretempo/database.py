@@ -22,6 +22,8 @@ from sqlalchemy.orm import DeclarativeBase
 from entretempo.settings import Settings
 
 API_ROLE = "entretempo_api"
+# Row-level security inflates cost estimates, and JIT compilation would then slow short queries.
+API_CONNECTION_OPTIONS = f"-c role={API_ROLE} -c timezone=UTC -c statement_timeout=10s -c jit=off"
 OWNER_BIND = "owner"
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 
@@ -69,7 +71,7 @@ def init_database(app: Flask, settings: Settings) -> None:
             "pool_timeout": 10,
             "connect_args": {
                 "connect_timeout": 5,
-                "options": f"-c role={API_ROLE} -c timezone=UTC -c statement_timeout=10s",
+                "options": API_CONNECTION_OPTIONS,
             },
         },
         OWNER_BIND: {

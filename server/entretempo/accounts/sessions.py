@@ -4,10 +4,12 @@ from collections import defaultdict
 from collections.abc import Collection
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from functools import cache
 from uuid import UUID, uuid4
 
 import jwt
 import sqlalchemy as sa
+from pydantic import SecretStr
 
 from entretempo.accounts.models import AccountDeletion, Role, User, UserSession
 from entretempo.clock import get_current_time
@@ -34,20 +36,21 @@ class Caller:
     linked_psychologist_id: UUID | None
 
 
-def get_token_key() -> jwt.Key:
-    return jwt.Key.from_secret(get_settings().secret_key.get_secret_value(), TOKEN_ALGORITHM)
+@cache
+def load_token_key(secret_key: SecretStr) -> jwt.Key:
+    return jwt.Key.from_secret(secret_key.get_secret_value(), TOKEN_ALGORITHM)
 
 
 def encode_token(user_id: UUID, session_id: UUID) -> str:
     """The token has no `exp`: the row holds the expiry, so a lost refresh response is harmless."""
     claims = {"sub": str(user_id), "sid": str(session_id)}
-    return jwt.encode(claims, get_token_key(), TOKEN_ALGORITHM)
+    return jwt.encode(claims, load_token_key(get_settings().secret_key), TOKEN_ALGORITHM)
 
 
 def decode_token(token: str) -> tuple[UUID, UUID]:
     """Return the user id and session id of a correctly signed token."""
     try:
-        claims = jwt.decode(token, get_token_key(), [TOKEN_ALGORITHM])
+        claims = jwt.decode(token, load_token_key(get_settings().secret_key), [TOKEN_ALGORITHM])
     except (jwt.InvalidTokenError, UnicodeError):
         raise ApiError(ErrorCode.SESSION_EXPIRED) from None
     return UUID(claims["sub"]), UUID(claims["sid"])

@@ -10,14 +10,22 @@ from entretempo.encryption import EncryptedText
 
 # A client can have an ended and an active link to one psychologist. Row-level security then shows
 # the journal, so the join conditions keep it out of the ended row.
+# Under row-level security an index cannot serve a comparison with coalesce(), so `new_since` is
+# materialized first.
 SELECT_CLIENTS = sa.text("""
+    WITH link AS MATERIALIZED (
+        SELECT id, client_id, alias, status, created_at, ended_at,
+            coalesce(viewed_at, created_at) AS new_since
+        FROM care_links
+        WHERE psychologist_id = :psychologist_id
+    )
     SELECT
         link.id AS link_id, link.client_id, link.alias, link.status, link.created_at, link.ended_at,
         journal.last_check_in_day,
         coalesce(journal.awaiting_consent, false) AS awaiting_consent,
         coalesce(journal.new_entry_count, 0) AS new_entry_count,
         latest_entry.utc_offset_minutes
-    FROM care_links AS link
+    FROM link
     LEFT JOIN LATERAL (
         SELECT
             (SELECT day FROM check_ins WHERE client_id = link.client_id ORDER BY day DESC LIMIT 1)
@@ -29,12 +37,10 @@ SELECT_CLIENTS = sa.text("""
             ) AS awaiting_consent,
             (
                 SELECT count(*) FROM check_ins
-                WHERE client_id = link.client_id
-                    AND received_at > coalesce(link.viewed_at, link.created_at)
+                WHERE client_id = link.client_id AND received_at > link.new_since
             ) + (
                 SELECT count(*) FROM thought_logs
-                WHERE client_id = link.client_id
-                    AND received_at > coalesce(link.viewed_at, link.created_at)
+                WHERE client_id = link.client_id AND received_at > link.new_since
             ) AS new_entry_count
     ) AS journal ON link.status = 'active'
     LEFT JOIN LATERAL (
@@ -47,7 +53,6 @@ SELECT_CLIENTS = sa.text("""
         )
         ORDER BY received_at DESC LIMIT 1
     ) AS latest_entry ON link.status = 'active'
-    WHERE link.psychologist_id = :psychologist_id
     ORDER BY
         link.status = 'active' DESC,
         greatest(link.created_at, link.ended_at, latest_entry.received_at) DESC,
