@@ -21,3 +21,4 @@ export type ThoughtLogInput = Schemas['ThoughtLogInput'];
 export type ThoughtLogPage = Schemas['ThoughtLogPage'];
 export type History = Schemas['History'];
 export type ClientSummary = Schemas['ClientSummary'];
+export type LiveEvent = Schemas['LiveEvent'];

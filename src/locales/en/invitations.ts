@@ -1,1 +1,71 @@
-export const invitations = {};
+export const invitations = {
+  create: 'New invitation',
+  unnamed: 'No alias',
+  aliasNote: 'The alias is never shown to the client.',
+  form: {
+    description: 'A private link that connects one client to you.',
+    adultsOnly: 'Only for people aged 18 or older.',
+    singleUse: 'The link works once, for 7 days. You can revoke it until it is used.',
+    submit: 'Create invitation',
+  },
+  ready: {
+    title: 'Invitation ready',
+    validity: 'It works once and expires on {{date}}.',
+    validityWithAlias: 'For {{alias}} · It works once and expires on {{date}}.',
+    qrCode: 'QR code of the invitation link',
+    scanHint: 'In the room? Your client can scan this with the phone’s camera.',
+    copy: 'Copy',
+    copied: 'Copied',
+    copyAnnouncement: 'Link copied',
+    copyFailed: 'The link could not be copied. Use Share link instead.',
+    share: 'Share link',
+  },
+  share: {
+    message: 'Here is the link we talked about. It works once, until {{date}}:\n{{url}}',
+    failed: 'Sharing did not open. Try again, or copy the link.',
+  },
+  outcome: {
+    redeemed: {
+      title: 'Invitation accepted',
+      message: 'The client is now on your list. Entries begin once they accept the consent.',
+    },
+    revoked: {
+      title: 'Invitation revoked',
+      message: 'This link no longer works. You can create a new one.',
+    },
+    expired: {
+      title: 'Invitation expired',
+      message: 'Nobody used this link in 7 days. You can create a new one.',
+    },
+    missing: {
+      title: 'No longer pending',
+      message: 'This invitation was used, revoked or has expired.',
+    },
+    showClients: 'See my clients',
+    showInvitations: 'See invitations',
+  },
+  list: {
+    pending: 'Pending',
+    expired: 'Expired',
+    expiresOn: 'Expires on {{date}}',
+    expiredOn: 'Expired on {{date}}',
+    openHint: 'Shows the QR code and the link',
+    shareAgain: 'Share again',
+    inviteAgain: 'Invite again',
+    actionLabel: '{{action}}: {{name}}',
+    footnote: 'An invitation leaves this list when it is used, revoked or expires.',
+    emptyTitle: 'No pending invitations',
+    emptyMessage: 'An invitation waits here until your client uses it, for up to 7 days.',
+  },
+  revoke: {
+    action: 'Revoke',
+    title: 'Revoke this invitation?',
+    titleWithAlias: 'Revoke the invitation for {{alias}}?',
+    message: 'The link and the QR code stop working at once. This cannot be undone.',
+    confirm: 'Revoke invitation',
+    cancel: 'Keep it',
+    done: 'Invitation revoked',
+    notPending:
+      'This invitation was already used, revoked or has expired. Whoever used it is in your client list, where you can end the link.',
+  },
+};
