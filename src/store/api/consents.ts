@@ -3,7 +3,7 @@ import type { AcceptedConsent, ConsentText } from '@/types/api';
 import { baseApi } from './base-api';
 import type { None } from './base-api';
 
-export const consentsApi = baseApi.injectEndpoints({
+const consentsApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     getCurrentConsent: build.query<ConsentText, None>({
       query: () => ({ method: 'GET', url: '/consents/current' }),

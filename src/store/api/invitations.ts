@@ -4,7 +4,7 @@ import type { Invitation, InvitationPreview } from '@/types/api';
 import { baseApi } from './base-api';
 import type { None } from './base-api';
 
-export const invitationsApi = baseApi.injectEndpoints({
+const invitationsApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     getInvitationPreview: build.query<InvitationPreview, string>({
       query: (code) => ({ method: 'GET', url: `/invitations/${encodeURIComponent(code)}` }),

@@ -9,7 +9,7 @@ interface PasswordReset {
   password: string;
 }
 
-export const passwordResetApi = baseApi.injectEndpoints({
+const passwordResetApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     requestPasswordReset: build.mutation<None, string>({
       query: (email) => ({

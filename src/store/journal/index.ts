@@ -1,9 +1,2 @@
 export { selectCheckIn, selectRefusedEntries, selectThoughtLog } from './selectors';
-export type {
-  CheckInEntry,
-  LoadStatus,
-  RefusalCause,
-  RefusedEntry,
-  SyncState,
-  ThoughtLogEntry,
-} from './selectors';
+export type { LoadStatus, SyncState, ThoughtLogEntry } from './selectors';

@@ -17,5 +17,4 @@ export {
   selectToken,
   signOutReasonDismissed,
 } from './slice';
-export type { AccessLevel, SignOutReason } from './slice';
 export { redeemInvitation, resetStorage, restoreSession, signIn } from './start-session';
