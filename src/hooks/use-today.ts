@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
-import { getMillisecondsUntilTomorrow, getToday } from '@/domain/days';
+import { getMillisecondsUntilTomorrow, getToday, getTodayAtOffset } from '@/domain/days';
 
 // No event reports a change of the clock or the time zone, so the date is also polled.
 const POLL_INTERVAL_MS = 30_000;
@@ -23,7 +23,12 @@ function subscribeToDate(onChange: () => void): () => void {
   };
 }
 
-/** Today on this phone. It follows midnight, the return to the foreground and zone changes. */
-export function useToday(): string {
-  return useSyncExternalStore(subscribeToDate, getToday);
+/**
+ * Today on this phone, or at `utcOffsetMinutes` when it is given. It follows midnight, the return
+ * to the foreground and zone changes.
+ */
+export function useToday(utcOffsetMinutes: number | null = null): string {
+  return useSyncExternalStore(subscribeToDate, () =>
+    utcOffsetMinutes === null ? getToday() : getTodayAtOffset(utcOffsetMinutes),
+  );
 }

@@ -13,6 +13,8 @@ export default function PsychologistLayout(): ReactNode {
       <Stack.Screen name="(tabs)" />
       <Stack.Screen name="invitation/new" options={FORM_OPTIONS} />
       <Stack.Screen name="invitation/[id]" options={FORM_OPTIONS} />
+      {/* iOS 26 goes back on a swipe from anywhere, which would take the calendar's own swipe. */}
+      <Stack.Screen name="client/[clientId]/index" options={{ fullScreenGestureEnabled: false }} />
     </Stack>
   );
 }

@@ -8,7 +8,7 @@ import type { Emotion } from '@/types/api';
 
 interface EmotionPathsProps {
   emotion: Emotion;
-  /** Replaces the emotion's colour, for a glyph that sits on that colour. */
+  /** For a glyph that sits on the emotion's colour, which then only outlines it. */
   fill?: string;
 }
 
@@ -16,9 +16,16 @@ interface EmotionPathsProps {
 export function EmotionPaths({ emotion, fill }: EmotionPathsProps): ReactNode {
   const theme = useTheme();
   const { body, face } = EMOTION_GLYPHS[emotion];
+  const { base } = theme.emotions[emotion];
   return (
     <>
-      <Path d={body} fill={fill ?? theme.emotions[emotion].base} />
+      <Path
+        d={body}
+        fill={fill ?? base}
+        stroke={fill ? base : 'none'}
+        strokeWidth={4.5}
+        strokeLinejoin="round"
+      />
       <Path
         d={face}
         fill="none"

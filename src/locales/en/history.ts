@@ -1,1 +1,38 @@
-export const history = {};
+export const history = {
+  previousMonth: 'Previous month',
+  nextMonth: 'Next month',
+  currentMonth: 'Back to this month',
+  cell: {
+    checkIn: '{{date}}: {{emotion}}, {{intensity}}',
+    noCheckIn: '{{date}}: no check-in',
+    today: 'Today',
+    thoughtLogs_one: '{{count}} thought log',
+    thoughtLogs_other: '{{count}} thought logs',
+  },
+  legend: {
+    thoughtLog: 'Thought log',
+    mild: 'Mild',
+    strong: 'Strong',
+  },
+  distribution: {
+    thisMonth: 'This month',
+    total_one: '{{count}} check-in',
+    total_other: '{{count}} check-ins',
+    share: '{{emotion}}: {{total}}, {{percentage}}%',
+    empty: 'No check-ins this month, only thought logs.',
+  },
+  day: {
+    checkIn: 'Check-in',
+    close: 'Close this day',
+    announcement: '{{date}} is shown below the calendar.',
+    empty: 'No entries on this day.',
+    unknown: 'The entries of this day have not loaded.',
+  },
+  emptyTitle: 'No entries this month',
+  emptyMessage: 'Check-ins and thought logs show here, day by day.',
+  checkIn: 'Check in',
+  notOnPhoneTitle: 'This month is not on this phone',
+  notOnPhoneMessage: 'Connect to the internet once, and it stays here to read offline.',
+  incompleteOffline: 'Only part of this month is on this phone. The rest comes when you reconnect.',
+  incompleteError: 'Some entries may be missing, because this month did not load.',
+};
