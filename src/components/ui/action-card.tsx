@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { ColorName } from '@/constants/colors';
 
@@ -7,6 +7,9 @@ import { Card } from './card';
 import { Icon } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
+
+/** In a narrower window, at font scale 1, the picture would make a long word break. */
+const MIN_WIDTH_WITH_LEADING = 200;
 
 interface ActionCardProps {
   title: string;
@@ -25,10 +28,11 @@ export function ActionCard({
   onPress,
   background,
 }: ActionCardProps): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
   return (
     <Touchable role="button" onPress={() => onPress()}>
       <Card background={background} style={styles.card}>
-        {leading}
+        {width / fontScale >= MIN_WIDTH_WITH_LEADING && leading}
         <View style={styles.labels}>
           <Text variant="bodyBold">{title}</Text>
           <Text variant="small" color="textSecondary">
