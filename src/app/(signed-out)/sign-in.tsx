@@ -46,7 +46,7 @@ export default function SignInScreen(): ReactNode {
       footer={<SubmitFooter label={t('access.signIn.submit')} {...submission} />}
     >
       <Intro
-        scene={hasSessionExpired ? undefined : 'private'}
+        scene={hasSessionExpired ? undefined : 'signIn'}
         title={t(
           variant === 'professional' ? 'access.welcome.professionalSignIn' : 'access.signIn.title',
         )}

@@ -22,6 +22,7 @@ const SCENES = {
   invitation: { tone: 'primary', front: 'joy', back: 'anxiety', icon: 'mail-outline' },
   done: { tone: 'primary', front: 'joy', back: 'indifference', icon: 'checkmark' },
   private: { tone: 'primary', front: 'indifference', back: 'joy', icon: 'lock-closed-outline' },
+  signIn: { tone: 'primary', front: 'joy', back: 'sadness', icon: 'key-outline' },
   search: { tone: 'neutral', front: 'indifference', back: 'anxiety', icon: 'search-outline' },
   waiting: { tone: 'warning', front: 'indifference', back: 'sadness', icon: 'time-outline' },
   offline: { tone: 'neutral', front: 'anxiety', back: 'sadness', icon: 'cloud-offline-outline' },

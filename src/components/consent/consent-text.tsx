@@ -52,5 +52,5 @@ const styles = StyleSheet.create({
   card: { gap: SPACING.sm },
   heading: { marginTop: SPACING.md },
   listItem: { flexDirection: 'row', gap: SPACING.sm },
-  listItemText: { flex: 1 },
+  listItemText: { flex: 1, minWidth: 0 },
 });

@@ -11,7 +11,6 @@ import { SubmitFooter } from '@/components/access/submit-footer';
 import { ClientHeader } from '@/components/help/client-header';
 import { Button } from '@/components/ui/button';
 import { Footnote } from '@/components/ui/footnote';
-import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/theme';
@@ -38,14 +37,15 @@ export function RedeemForm({ code, psychologistName }: PendingInvitationProps): 
   const { describeEmail, describePassword } = useCredentialMessages();
   const [emailInReview, setEmailInReview] = useState<string | null>(null);
   const reviewedEmail = useRef<string | null>(null);
+  const emailTakenMessage = t('access.invitation.emailTaken');
   const { form, submit, isSubmitting, error } = useRequestForm({
     defaultValues: { email: '', password: '' },
     onSubmit: async ({ email, password }) => {
       if (normalizeEmail(email) !== reviewedEmail.current) setEmailInReview(normalizeEmail(email));
       else await dispatch(redeemInvitation({ code, email, password }));
     },
-    getFieldMessages: ({ fields }) => ({
-      email: describeEmail(fields?.email),
+    getFieldMessages: ({ code: errorCode, fields }) => ({
+      email: errorCode === 'email_taken' ? emailTakenMessage : describeEmail(fields?.email),
       password: describePassword(fields?.password),
     }),
   });
@@ -67,14 +67,8 @@ export function RedeemForm({ code, psychologistName }: PendingInvitationProps): 
   }
 
   const footer =
-    error?.code === 'email_taken' ? (
-      <>
-        <Notice
-          tone="error"
-          message={`${t('errors.email_taken')} ${t('access.invitation.emailTakenMessage')}`}
-        />
-        <Button label={t('access.invitation.emailTakenAction')} onPress={openSignIn} />
-      </>
+    form.formState.errors.email?.message === emailTakenMessage ? (
+      <Button label={t('access.invitation.emailTakenAction')} onPress={openSignIn} />
     ) : (
       <SubmitFooter
         label={t(error ? 'common.retry' : 'access.invitation.submit')}

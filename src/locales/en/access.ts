@@ -88,7 +88,8 @@ export const access = {
     reviewAge: 'By going on, you confirm that you are 18 or older.',
     reviewConfirm: 'Yes, it is right',
     reviewCancel: 'Correct it',
-    emailTakenMessage: 'If it is yours, sign in. The invitation will be waiting for you.',
+    emailTaken:
+      'This e-mail already has an account. If it is yours, sign in. The invitation will be waiting for you.',
     emailTakenAction: 'Sign in with this e-mail',
     pasteAnother: 'Paste another invitation',
     openJournal: 'Open my journal',

@@ -89,7 +89,8 @@ export const access: typeof english = {
     reviewAge: 'Ao continuar, você confirma que tem 18 anos ou mais.',
     reviewConfirm: 'Sim, está certo',
     reviewCancel: 'Corrigir',
-    emailTakenMessage: 'Se ela é sua, é só entrar. O convite fica esperando por você.',
+    emailTaken:
+      'Este e-mail já tem uma conta. Se ela é sua, é só entrar. O convite fica esperando por você.',
     emailTakenAction: 'Entrar com este e-mail',
     pasteAnother: 'Colar outro convite',
     openJournal: 'Abrir meu diário',
