@@ -52,6 +52,15 @@ def test_worker_retries_mail_and_logs_neither_address_nor_code(worker_log, clien
     assert code not in worker_log.read_text()
 
 
+def test_failed_job_is_logged_without_its_arguments(app, worker_log):
+    with app.app_context():
+        enqueue_task("entretempo.accounts.tasks.send_code", "id", "unmistakable words", "en")
+
+    wait_until(lambda: "builtins.ValueError" in worker_log.read_text())
+
+    assert "unmistakable words" not in worker_log.read_text()
+
+
 def test_every_scheduled_task_exists(app):
     celery = app.extensions["celery"]
 
