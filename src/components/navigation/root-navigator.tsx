@@ -9,7 +9,7 @@ import { STACK_OPTIONS } from './screen-options';
 /** The route guards. A route that its guard refuses falls back to `index`, which redirects. */
 export function RootNavigator(): ReactNode {
   const accessLevel = useAppSelector(selectAccessLevel);
-  const hasConsented = useAppSelector(selectAccount)?.hasConsented ?? false;
+  const hasConsented = useAppSelector((state) => selectAccount(state)?.hasConsented ?? false);
   const isSignedOut = accessLevel === 'signedOut';
   const isClient = accessLevel === 'client';
   const isPsychologist = accessLevel === 'psychologist';
