@@ -1,0 +1,50 @@
+import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { findHeading, pressButton } from '@test/helpers/interactions';
+import { createPhone, createSignedInPhone, renderApp } from '@test/helpers/render-app';
+import { createMemoryServer } from '@test/memory-server';
+
+async function openSheetOnWelcome() {
+  await renderApp(await createPhone());
+  await pressButton('Need help now?');
+}
+
+test.each(['188', '192'])('Call %s opens the dialler while signed out', async (phoneNumber) => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  await openSheetOnWelcome();
+
+  await pressButton(`Call ${phoneNumber}`);
+
+  expect(openUrl).toHaveBeenLastCalledWith(`tel:${phoneNumber}`);
+});
+
+test('the number can be copied when the dialler does not open', async () => {
+  jest.spyOn(Linking, 'openURL').mockRejectedValue(new Error('No activity handles tel:'));
+  await openSheetOnWelcome();
+
+  await pressButton('Call 188');
+
+  expect(await screen.findByText('188')).toHaveProp('selectable', true);
+});
+
+test('the sheet opens offline before consent, with the disclaimer', async () => {
+  const server = createMemoryServer();
+  const phone = await createSignedInPhone(server, server.createClient({ consented: false }));
+  server.faults.dropRequest({ count: Infinity });
+  await renderApp(phone);
+  await findHeading('No connection');
+
+  await pressButton('Need help now?');
+
+  expect(screen.getByText(/does not diagnose, treat or replace/)).toBeOnTheScreen();
+});
+
+test('Close returns to the screen below', async () => {
+  await openSheetOnWelcome();
+  const title = await findHeading('Talk to someone now');
+
+  await pressButton('Close');
+
+  expect(title).not.toBeOnTheScreen();
+});
