@@ -1,5 +1,6 @@
 import { createCheckIn, getEditButton, getNoteField, replaceCheckIn } from './steps/check-in';
 import type { TestClient } from './support/backend';
+import { doubleTextSize } from './support/large-text';
 import { expect, test as base } from './support/test';
 
 interface StoredCheckIn {
@@ -169,6 +170,15 @@ test('a check-in from a phone that is three days ahead is corrected and sent', a
 test.describe('on the smallest phone, in Portuguese', () => {
   test.use({ viewport: { width: 320, height: 568 }, locale: 'pt-BR' });
 
+  test('Save brings a missing intensity’s error into view', async ({ page, device, client }) => {
+    await device.signIn(client);
+    await page.getByRole('button', { name: 'Alegria' }).click();
+
+    await page.getByRole('button', { name: 'Salvar' }).click();
+
+    await expect(page.getByText('Escolha a intensidade')).toBeInViewport({ ratio: 1 });
+  });
+
   test('three taps need no scrolling, and Save and help stay in reach above a keyboard', async ({
     page,
     device,
@@ -180,6 +190,7 @@ test.describe('on the smallest phone, in Portuguese', () => {
     const label = page.getByRole('radio', { name: 'Indiferença' }).getByText('Indiferença');
     expect((await label.boundingBox())?.height).toBeLessThan(20);
 
+    await doubleTextSize(page);
     await page.setViewportSize({ width: 320, height: 310 });
     await page.getByRole('textbox').pressSequentially('linha\n'.repeat(20));
 

@@ -165,3 +165,16 @@ test('refused and waiting entries', async ({ page, device, backend, t, captureSc
   await expect(page.getByText(t('sync.unsent.emptyTitle'))).toBeVisible();
   await captureScreen('sync/empty');
 });
+
+test('the reminder in Settings', async ({ page, device, backend, t, captureScreen }) => {
+  await device.signIn(await backend.createClient());
+  await page.getByRole('tab', { name: t('common.tabs.settings') }).click();
+  await page.getByRole('switch', { name: t('reminder.toggle') }).click();
+  await expect(page.getByRole('switch', { name: t('reminder.toggle') })).toBeChecked();
+
+  await device.updateStandInState({ permissionStatus: 'denied' });
+  await page.reload();
+
+  await page.getByText(t('reminder.turnOff')).scrollIntoViewIfNeeded();
+  await captureScreen('reminder/paused');
+});

@@ -7,10 +7,10 @@ import {
   fillCheckIn,
   findNoteField,
   launchToday,
-  pressButton,
   submitCheckIn,
 } from '@test/helpers/check-in-steps';
 import { setAppState } from '@test/helpers/device-events';
+import { pressButton } from '@test/helpers/interactions';
 import { renderApp, setClock } from '@test/helpers/render-app';
 
 const NOTE = 'I was about to say';

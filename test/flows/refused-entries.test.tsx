@@ -2,8 +2,9 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { getThoughtLogFields } from '@/domain/thought-log';
 import { deleteThoughtLog, saveThoughtLog } from '@/store/outbox';
-import { completeCheckIn, EVENING, launchToday, pressButton } from '@test/helpers/check-in-steps';
+import { completeCheckIn, EVENING, launchToday } from '@test/helpers/check-in-steps';
 import { setAppState } from '@test/helpers/device-events';
+import { pressButton } from '@test/helpers/interactions';
 import { setClock } from '@test/helpers/render-app';
 
 async function launchWithRejectedCheckIn() {

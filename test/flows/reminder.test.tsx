@@ -5,10 +5,10 @@ import {
   createClientPhone,
   findNoteField,
   launchToday,
-  pressButton,
   submitCheckIn,
 } from '@test/helpers/check-in-steps';
 import { setAppState } from '@test/helpers/device-events';
+import { pressButton } from '@test/helpers/interactions';
 import { renderApp, setClock } from '@test/helpers/render-app';
 import type { TestAdapters } from '@test/helpers/test-adapters';
 
@@ -117,7 +117,7 @@ describe('permission withdrawn later', () => {
     scheduler.state.permissionStatus = 'undetermined';
     await renderApp(phone);
 
-    await pressButton('Turn reminder off');
+    await pressButton('Turn off');
 
     await waitFor(() =>
       expect(screen.queryByText('Your reminder is paused')).not.toBeOnTheScreen(),

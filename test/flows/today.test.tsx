@@ -1,12 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import {
-  completeCheckIn,
-  createClientPhone,
-  launchToday,
-  pressButton,
-} from '@test/helpers/check-in-steps';
+import { completeCheckIn, createClientPhone, launchToday } from '@test/helpers/check-in-steps';
 import { setAppState, setNetworkState } from '@test/helpers/device-events';
+import { pressButton } from '@test/helpers/interactions';
 import { renderApp, setClock } from '@test/helpers/render-app';
 
 it('welcomes a client who has no check-in yet', async () => {
@@ -26,7 +22,9 @@ it('speaks the date, emotion and intensity of the last seven days, across a mont
   expect(
     await screen.findByRole('img', { name: 'Wednesday, 27 January: Anger, Very strong, 5 of 5' }),
   ).toBeOnTheScreen();
-  expect(screen.getByRole('img', { name: 'Tuesday, 2 February: no check-in' })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('img', { name: 'Tuesday, 2 February: no check-in' }),
+  ).toBeOnTheScreen();
   expect(screen.getAllByRole('img')).toHaveLength(7);
 });
 
@@ -99,4 +97,15 @@ it('opens the thought log wizard', async () => {
   await pressButton(/New thought log/);
 
   expect(app.getPathname()).toBe('/thought-log/new');
+});
+
+it('gives way to Welcome after a reinstall that kept only the keychain', async () => {
+  const { app, phone } = await launchToday();
+  await completeCheckIn();
+  app.unmount();
+  phone.keyValueStore.values.clear();
+
+  await renderApp(phone);
+
+  expect(await screen.findByRole('button', { name: 'I have an invitation' })).toBeOnTheScreen();
 });

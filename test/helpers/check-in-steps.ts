@@ -1,8 +1,9 @@
 /** What a client does on Today and in the check-in form. */
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createMemoryServer } from '@test/memory-server';
 
+import { fillField, pressButton } from './interactions';
 import { createSignedInPhone, renderApp, setClock } from './render-app';
 
 export const EVENING = '2027-01-21T21:04:00-03:00';
@@ -22,20 +23,16 @@ export async function launchToday(timestamp = EVENING) {
   return { ...context, app };
 }
 
-export async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
 export async function chooseOption(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('radio', { name }));
+  fireEvent.press(await screen.findByRole('radio', { name }));
 }
 
 export function findNoteField() {
   return screen.findByLabelText('Note (optional)');
 }
 
-export async function typeNote(note: string) {
-  fireEvent.changeText(await findNoteField(), note);
+export function typeNote(note: string) {
+  return fillField('Note (optional)', note);
 }
 
 interface CheckInAnswers {

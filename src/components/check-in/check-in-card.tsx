@@ -17,8 +17,9 @@ const APPEARANCES = {
   compact: { glyphSize: 52, nameVariant: 'heading', nameWidth: 130 },
   large: { glyphSize: 88, nameVariant: 'title', nameWidth: 180 },
 } as const;
-/** A narrower window has no room for the longest name beside the large glyph. */
+// Beyond these limits the longest name does not fit in the large appearance.
 const MIN_LARGE_WINDOW_WIDTH = 360;
+const MAX_LARGE_FONT_SCALE = 1.5;
 
 interface CheckInCardProps {
   checkIn: Pick<CheckInInput, 'emotion' | 'intensity' | 'note' | 'updatedAt'>;
@@ -41,11 +42,12 @@ export function CheckInCard({
   const { t } = useTranslation();
   const theme = useTheme();
   const { width, fontScale } = useWindowDimensions();
-  const { glyphSize, nameVariant, nameWidth } =
-    APPEARANCES[width < MIN_LARGE_WINDOW_WIDTH ? 'compact' : size];
+  const fitsLarge = width >= MIN_LARGE_WINDOW_WIDTH && fontScale <= MAX_LARGE_FONT_SCALE;
+  const { glyphSize, nameVariant, nameWidth } = APPEARANCES[fitsLarge ? size : 'compact'];
+  const [backgroundColor, borderColor] = theme.emotions[emotion].fills;
 
   return (
-    <Card style={{ backgroundColor: theme.emotions[emotion].fills[0] }}>
+    <Card style={[styles.card, { backgroundColor, borderColor }]}>
       <View style={styles.header}>
         <Text variant="smallBold" color="textSecondary" style={styles.flexible}>
           {`${title} · ${getClockTime(updatedAt)}`}
@@ -61,11 +63,13 @@ export function CheckInCard({
       </View>
       {note || action ? (
         <View style={styles.footer}>
-          {note ? (
-            <Text selectable style={styles.flexible}>
-              {note}
-            </Text>
-          ) : null}
+          <Text
+            selectable={Boolean(note)}
+            color={note ? 'text' : 'textSecondary'}
+            style={styles.flexible}
+          >
+            {note || t('checkIn.noNote')}
+          </Text>
           {action ? <View style={styles.action}>{action}</View> : null}
         </View>
       ) : null}
@@ -75,6 +79,8 @@ export function CheckInCard({
 
 // Each row wraps, so that large text moves to a line of its own before a word breaks.
 const styles = StyleSheet.create({
+  // The palest tints are close to the page's colour and need an edge.
+  card: { borderWidth: 1, padding: SPACING.card - 1 },
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -50,17 +50,10 @@ export function CheckInForm({ tappedEmotion }: { tappedEmotion: Emotion | null }
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const { form, fields, today, restoredDraftDay, isSaved, ...state } =
     useCheckInForm(tappedEmotion);
-  const newDayMessage = state.hasDayChanged
-    ? t('checkIn.form.newDay', { date: formatDate(today, 'dayMonth') })
-    : undefined;
+  const date = formatDate(today, 'dayMonth');
+  const newDayMessage = state.hasDayChanged ? t('checkIn.form.newDay', { date }) : undefined;
   useAnnouncement(newDayMessage);
   useCloseAfterSave(isSaved);
-
-  function submitForm(): void {
-    // These errors would otherwise appear out of sight, above a long note.
-    if (!fields.emotion || !fields.intensity) scrollRef.current?.scrollTo({ y: 0 });
-    state.submit();
-  }
 
   return (
     <Screen
@@ -69,17 +62,17 @@ export function CheckInForm({ tappedEmotion }: { tappedEmotion: Emotion | null }
       contentContainerStyle={styles.content}
       footer={
         <>
-          {newDayMessage && <Notice tone="warning" icon="moon-outline" message={newDayMessage} />}
           <FieldError message={state.error ? t('checkIn.form.saveFailed') : undefined} />
           <Button
-            label={t('common.save')}
+            label={state.hasDayChanged ? t('checkIn.form.saveFor', { date }) : t('common.save')}
             busy={state.isSubmitting || isSaved}
-            onPress={submitForm}
+            onPress={state.submit}
           />
         </>
       }
     >
       <EmotionHero emotion={fields.emotion} intensity={fields.intensity} day={today} />
+      {newDayMessage && <Notice tone="warning" icon="moon-outline" message={newDayMessage} />}
       {restoredDraftDay && (
         <Notice
           icon="document-text-outline"
@@ -92,7 +85,10 @@ export function CheckInForm({ tappedEmotion }: { tappedEmotion: Emotion | null }
           }
         />
       )}
-      <CheckInInputs control={form.control} />
+      <CheckInInputs
+        control={form.control}
+        onScrollRequest={(y) => scrollRef.current?.scrollTo({ y })}
+      />
       <SharingNote />
       <LeaveDialog hasUnsavedChanges={state.hasUnsavedChanges} onDiscard={state.discardDraft} />
     </Screen>

@@ -11,8 +11,9 @@ import { useDateFormat } from '@/hooks/use-date-format';
 import { useTheme } from '@/hooks/use-theme';
 import type { Emotion } from '@/types/api';
 
-/** Below this window height the picture sits beside the title, so the slider needs no scrolling. */
+/** In a shorter window, at font scale 1, the glyph sits beside the title to leave room below. */
 const MIN_STACKED_HEIGHT = 720;
+const INLINE_DIAMETER = 60;
 const INITIAL_SCALE = 0.6;
 
 interface EmotionHeroProps {
@@ -27,24 +28,27 @@ export function EmotionHero({ emotion, intensity, day }: EmotionHeroProps): Reac
   const { t } = useTranslation();
   const theme = useTheme();
   const formatDate = useDateFormat();
-  const isStacked = useWindowDimensions().height >= MIN_STACKED_HEIGHT;
-  const diameter = isStacked ? 132 : 60;
+  const { height, fontScale } = useWindowDimensions();
+  const isStacked = height / fontScale >= MIN_STACKED_HEIGHT;
+  const diameter = isStacked ? 132 : INLINE_DIAMETER;
   const backgroundColor = emotion ? theme.emotions[emotion].fills[0] : theme.primaryContainer;
 
   return (
     <View style={isStacked ? styles.stacked : styles.inline}>
-      <View style={[styles.disc, { width: diameter, height: diameter, backgroundColor }]}>
-        {emotion ? (
-          <ScaledGlyph
-            key={emotion}
-            emotion={emotion}
-            intensity={intensity}
-            size={diameter * 0.72}
-          />
-        ) : (
-          <Logo size={diameter * 0.56} />
-        )}
-      </View>
+      {(isStacked || emotion) && (
+        <View style={[styles.disc, { width: diameter, height: diameter, backgroundColor }]}>
+          {emotion ? (
+            <ScaledGlyph
+              key={emotion}
+              emotion={emotion}
+              intensity={intensity}
+              size={diameter * 0.72}
+            />
+          ) : (
+            <Logo size={diameter * 0.56} />
+          )}
+        </View>
+      )}
       <View style={styles.labels}>
         <Heading
           variant={isStacked && emotion ? 'title' : 'heading'}
@@ -85,7 +89,13 @@ function ScaledGlyph({ emotion, intensity, size }: ScaledGlyphProps): ReactNode 
 
 const styles = StyleSheet.create({
   stacked: { alignItems: 'center', gap: SPACING.sm },
-  inline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.md },
+  inline: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: INLINE_DIAMETER,
+  },
   disc: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.pill },
   labels: { flexShrink: 1 },
   // The question and an emotion's name take the same height, so the chips stay under the finger.

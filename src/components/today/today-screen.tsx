@@ -54,7 +54,7 @@ export function TodayScreen(): ReactNode {
             <Text variant="smallBold" color="textSecondary">
               {formatDate(
                 today,
-                width / fontScale < MIN_FULL_DATE_WIDTH ? 'dayMonthShort' : 'weekdayDayMonth',
+                width / fontScale < MIN_FULL_DATE_WIDTH ? 'dayMonth' : 'weekdayDayMonth',
               )}
             </Text>
           }

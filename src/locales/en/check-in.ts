@@ -1,5 +1,6 @@
 export const checkIn = {
   question: 'How do you feel today?',
+  noNote: 'No note',
   greetings: { morning: 'Good morning', afternoon: 'Good afternoon', evening: 'Good evening' },
   today: {
     hint: 'Pick the closest one. It takes under a minute.',
@@ -30,14 +31,14 @@ export const checkIn = {
     intensity: 'How strong?',
     intensityRequired: 'Choose how strong it is, from 1 to 5.',
     note: 'Note (optional)',
-    notePlaceholder: 'A few words about your day',
+    notePlaceholder: 'How was your day?',
     noteTooLong_one: 'The note is 1 character too long. Shorten it to save.',
     noteTooLong_other: 'The note is {{count}} characters too long. Shorten it to save.',
     newDay: 'A new day has begun. This check-in will be saved for {{date}}.',
+    saveFor: 'Save for {{date}}',
     draftRestored: 'We kept what you were writing. It has not been saved yet.',
     draftRestoredEarlier: 'We kept what you wrote on {{date}}. Saving makes it today’s check-in.',
-    saveFailed:
-      'Not saved: the phone could not store it. Free up some space and save again. Your text is still here.',
+    saveFailed: 'Not saved. Free up some space on the phone and try again.',
     saved: 'Check-in saved',
   },
 };

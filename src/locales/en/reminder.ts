@@ -10,7 +10,7 @@ export const reminder = {
   withdrawn:
     'Notifications were turned off for Entretempo. Allow them in the phone’s settings and the reminder comes back.',
   openSettings: 'Open phone settings',
-  turnOff: 'Turn reminder off',
+  turnOff: 'Turn off',
   failed: 'The reminder could not be changed. Please try again.',
   offer: {
     title: 'Would a daily reminder help?',

@@ -2,9 +2,10 @@ import type { checkIn as english } from '../en/check-in';
 
 export const checkIn: typeof english = {
   question: 'Como você se sente hoje?',
+  noNote: 'Sem nota',
   greetings: { morning: 'Bom dia', afternoon: 'Boa tarde', evening: 'Boa noite' },
   today: {
-    hint: 'Escolha a mais próxima. Leva menos de um minuto.',
+    hint: 'Escolha a mais próxima. Leva só um minuto.',
     firstHint: 'Comece pela que chega mais perto. Não existe resposta certa.',
     start: 'Fazer check-in',
     title: 'Check-in de hoje',
@@ -16,7 +17,7 @@ export const checkIn: typeof english = {
     thoughtDraft: 'Continue seu registro',
     offline: 'Você está sem conexão. Pode escrever normalmente: enviamos quando ela voltar.',
     unlinkedTitle: 'Sem profissional vinculado',
-    unlinkedDescription: 'Seu diário continua, e só você pode ler',
+    unlinkedDescription: 'Só você pode ler o seu diário',
   },
   week: {
     title: 'Seus últimos 7 dias',
@@ -32,15 +33,15 @@ export const checkIn: typeof english = {
     intensity: 'Qual a intensidade?',
     intensityRequired: 'Escolha a intensidade, de 1 a 5.',
     note: 'Nota (opcional)',
-    notePlaceholder: 'Algumas palavras sobre o seu dia',
+    notePlaceholder: 'Como foi o seu dia?',
     noteTooLong_one: 'A nota tem 1 caractere a mais. Encurte para salvar.',
     noteTooLong_other: 'A nota tem {{count}} caracteres a mais. Encurte para salvar.',
     newDay: 'Um novo dia começou. Este check-in será salvo em {{date}}.',
+    saveFor: 'Salvar em {{date}}',
     draftRestored: 'Guardamos o que você estava escrevendo. Ainda falta salvar.',
     draftRestoredEarlier:
       'Guardamos o que você escreveu em {{date}}. Ao salvar, vira o check-in de hoje.',
-    saveFailed:
-      'Não foi salvo: o celular não conseguiu guardar. Libere espaço e salve de novo. Seu texto continua aqui.',
+    saveFailed: 'Não foi salvo. Libere espaço no celular e tente de novo.',
     saved: 'Check-in salvo',
   },
 };

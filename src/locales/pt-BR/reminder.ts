@@ -12,7 +12,7 @@ export const reminder: typeof english = {
   withdrawn:
     'As notificações do Entretempo foram desativadas. Permita nos ajustes do celular e o lembrete volta.',
   openSettings: 'Abrir ajustes do celular',
-  turnOff: 'Desativar lembrete',
+  turnOff: 'Desativar',
   failed: 'Não deu para alterar o lembrete. Tente de novo.',
   offer: {
     title: 'Um lembrete diário ajudaria?',
