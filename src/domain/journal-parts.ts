@@ -32,7 +32,7 @@ export function isCheckIn(entry: JournalEntry): entry is CheckIn {
   return 'emotion' in entry;
 }
 
-function computeWeight(entry: JournalEntry): number {
+export function computeWeight(entry: JournalEntry): number {
   const text = isCheckIn(entry)
     ? (entry.note ?? '')
     : [

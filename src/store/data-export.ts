@@ -95,8 +95,8 @@ export function exportPdf(
     }
 
     const readPart = createPartReader(
-      createPageLoader('/checkins'),
-      createPageLoader('/thoughtlogs'),
+      createPageLoader('/account/export/checkins'),
+      createPageLoader('/account/export/thoughtlogs'),
     );
     const files: ExportedFile[] = [];
     for (;;) {

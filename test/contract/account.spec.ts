@@ -113,6 +113,19 @@ describeContract((test) => {
     expectError(await api.send(client, 'PUT /account/email', input), 409, 'email_taken');
   });
 
+  test('the export pages need no current consent', async ({ api }) => {
+    const client = await api.createClient();
+    const checkIn = (await api.send(client, 'PUT /checkins/today', createCheckInInput())).body;
+    const thoughtLog = (await api.send(client, 'POST /thoughtlogs', createThoughtLogInput())).body;
+    api.publishConsentVersion();
+
+    const checkInPage = await api.send(client, 'GET /account/export/checkins');
+    const thoughtLogPage = await api.send(client, 'GET /account/export/thoughtlogs');
+
+    expectResponse(checkInPage, 200, { items: [checkIn], nextCursor: null });
+    expectResponse(thoughtLogPage, 200, { items: [thoughtLog], nextCursor: null });
+  });
+
   test('the export holds all data of the client, without the alias', async ({ api }) => {
     const client = await api.createClient({ alias: 'Client A' });
     const checkInInput = createCheckInInput({ note: UNUSUAL_TEXT });

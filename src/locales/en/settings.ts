@@ -51,7 +51,8 @@ export const settings = {
     title: 'Sign out of this phone?',
     clientMessage:
       'Your journal stays in your account and is removed from this phone. The reminder and the app lock are turned off.',
-    psychologistMessage: 'You will need your e-mail and password to sign in again.',
+    psychologistMessage:
+      'You will need your e-mail and password to sign in again. The app lock is turned off.',
     unsent_one:
       '{{count}} entry is not sent yet. It stays encrypted on this phone and is sent only when you sign in here again.',
     unsent_other:

@@ -49,11 +49,12 @@ export const settings: typeof english = {
       'Para revogar o consentimento, exclua sua conta: isso apaga todos os registros. Se preferir manter o diário só para você, pare de compartilhar.',
   },
   signOut: {
-    action: 'Sair',
+    action: 'Sair da conta',
     title: 'Sair da conta neste celular?',
     clientMessage:
       'Seu diário continua na sua conta e é removido deste celular. O lembrete e o bloqueio do app são desligados.',
-    psychologistMessage: 'Para entrar de novo, você vai precisar do seu e-mail e da sua senha.',
+    psychologistMessage:
+      'Para entrar de novo, você vai precisar do seu e-mail e da sua senha. O bloqueio do app é desligado.',
     unsent_one:
       '{{count}} registro ainda não foi enviado. Ele fica criptografado neste celular e só será enviado quando você entrar aqui de novo.',
     unsent_other:

@@ -5,6 +5,7 @@ import { FIXED_COLORS, LIGHT_PALETTE } from '@/constants/colors';
 import { EMOTION_GLYPHS } from '@/constants/glyphs';
 import { getClockTime } from '@/domain/days';
 import { EMOTIONS } from '@/domain/emotions';
+import { computeWeight, type JournalEntry } from '@/domain/journal-parts';
 import type { CheckIn, Emotion, EmotionRating, ThoughtLog } from '@/types/api';
 
 import { createHtml, type Html } from './html';
@@ -25,6 +26,14 @@ const FIELDS_AFTER_EMOTIONS = [
   'evidenceAgainst',
   'alternativeReading',
 ] as const;
+
+/** About half a page. Keeping anything longer on one page would leave a large gap before it. */
+const MAX_UNBROKEN_WEIGHT = 2000;
+
+export function getBreakClass(entries: JournalEntry[]): string {
+  const weight = entries.reduce((total, entry) => total + computeWeight(entry), 0);
+  return weight <= MAX_UNBROKEN_WEIGHT ? 'unbroken' : '';
+}
 
 export function renderGlyphDefinitions(): Html {
   const symbols = EMOTIONS.map(
@@ -75,7 +84,7 @@ export function renderThoughtLog(log: ThoughtLog, translator: Translator): Html 
   const flag =
     log.flaggedForSession &&
     createHtml`<b class="flag">${t('thoughts.fields.flaggedForSession')}</b>`;
-  return createHtml`<article class="thought-log">
+  return createHtml`<article class="thought-log ${getBreakClass([log])}">
 <span class="time secondary">${getClockTime(log.occurredAt)}</span>
 <p><b>${t('dataExport.document.thoughtLog')}</b>${flag}</p>
 <dl>${[

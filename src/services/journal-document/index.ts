@@ -6,6 +6,7 @@ import { computeDistribution } from '@/domain/distribution';
 import { isCheckIn, type JournalEntry } from '@/domain/journal-parts';
 
 import {
+  getBreakClass,
   renderCheckIn,
   renderEmotion,
   renderGlyphDefinitions,
@@ -75,7 +76,7 @@ function renderDay(day: string, entries: JournalEntry[], translator: Translator)
   const articles = entries.map((entry) =>
     isCheckIn(entry) ? renderCheckIn(entry, translator) : renderThoughtLog(entry, translator),
   );
-  return createHtml`<section class="day"><h3>${translator.formatDate(day, 'weekdayDay')}</h3>${articles}</section>`;
+  return createHtml`<section class="day ${getBreakClass(entries)}"><h3>${translator.formatDate(day, 'weekdayDay')}</h3>${articles}</section>`;
 }
 
 function renderMonth(month: string, entries: JournalEntry[], translator: Translator): Html {

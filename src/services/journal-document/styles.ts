@@ -31,9 +31,11 @@ svg { width: 15pt; height: 15pt; margin-right: 3pt; vertical-align: -3.5pt; }
 .bar { display: flex; gap: 2pt; margin: 8pt 0 6pt; }
 .bar span { height: 7pt; border-radius: 3.5pt; }
 .share { margin-right: 12pt; font-size: 8.5pt; white-space: nowrap; }
-.day { clear: left; padding: 4pt 0; border-top: 0.5pt solid ${colors.border}; break-inside: avoid; }
-article { margin-left: 50pt; break-inside: avoid; }
-.check-in { padding: 3pt 0; }
+.day { clear: left; padding: 4pt 0; border-top: 0.5pt solid ${colors.border}; }
+article { margin-left: 50pt; }
+article > p:first-of-type { break-after: avoid; }
+.unbroken { break-inside: avoid; }
+.check-in { padding: 3pt 0; break-inside: avoid; }
 .time { float: right; line-height: 14.5pt; }
 .thought-log { margin-top: 3pt; margin-bottom: 5pt; padding: 9pt 11pt; border-radius: 9pt; background: ${colors.background}; }
 .flag { margin-left: 6pt; padding: 2pt 6pt; border-radius: 8pt; font-size: 8pt; color: ${colors.primary}; background: ${colors.primaryContainer}; }

@@ -8,7 +8,7 @@ import {
   startSession,
 } from '../accounts';
 import { consumeCode, replacePassword, requestCode, verifyPassword } from '../credentials';
-import { listEntries } from '../entries';
+import { listEntries, selectPage } from '../entries';
 import { NO_CONTENT, type Routes } from '../messages';
 import { assertBelowLimit } from '../rate-limits';
 import { formatUtcTimestamp } from '../time';
@@ -104,6 +104,16 @@ export const accountRoutes: Routes = {
         thoughtLogs: listEntries(state.thoughtLogs, client.id),
       },
     };
+  },
+
+  'GET /account/export/checkins': (context) => {
+    const checkIns = listEntries(context.state.checkIns, requireRole(context, 'client').id);
+    return { status: 200, body: selectPage(checkIns, context.query) };
+  },
+
+  'GET /account/export/thoughtlogs': (context) => {
+    const thoughtLogs = listEntries(context.state.thoughtLogs, requireRole(context, 'client').id);
+    return { status: 200, body: selectPage(thoughtLogs, context.query) };
   },
 
   'DELETE /account': (context) => {
