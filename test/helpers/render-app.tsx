@@ -1,19 +1,28 @@
 /** Renders the whole app, with its real store and router, against the in-memory server. */
-import { waitFor } from '@testing-library/react-native';
+import { cleanupAsync, waitFor } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 
 import { AppProviders } from '@/components/navigation/app-providers';
 import { initializeTranslations } from '@/locales/i18n';
-import { createAppStore } from '@/store/create-store';
+import { baseApi } from '@/store/api/base-api';
+import { clientJournalApi } from '@/store/api/client-journal';
+import { createAppStore, type AppStore } from '@/store/create-store';
 import { restoreSession, selectAccessLevel, signIn } from '@/store/session';
 import { createMemoryServer, listenOnLoopback, type MemoryServer } from '@test/memory-server';
 
 import { createTestAdapters, type TestAdapters } from './test-adapters';
 
 const openListeners: { close(): Promise<void> }[] = [];
+const renderedStores: AppStore[] = [];
 
 afterEach(async () => {
   jest.useRealTimers();
+  // Unmounting starts an eviction timer per cached query, which would keep Jest from exiting.
+  await cleanupAsync();
+  for (const store of renderedStores.splice(0)) {
+    store.dispatch(baseApi.util.resetApiState());
+    store.dispatch(clientJournalApi.util.resetApiState());
+  }
   await Promise.all(openListeners.splice(0).map((listener) => listener.close()));
 });
 
@@ -67,6 +76,7 @@ interface LaunchOptions {
 export async function renderApp(phone: TestAdapters, { url = '/' }: LaunchOptions = {}) {
   initializeTranslations();
   const store = createAppStore(phone);
+  renderedStores.push(store);
   const app = renderRouter('./src/app', {
     initialUrl: url,
     wrapper: ({ children }) => (

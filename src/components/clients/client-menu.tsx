@@ -72,7 +72,7 @@ function ClientDialog({ client, onClose }: ClientDialogProps): ReactNode {
         <Dialog title={name} actions={[]} cancelLabel={t('common.close')} onCancel={onClose}>
           <View>
             <ListRow
-              icon="pencil-outline"
+              icon="create-outline"
               label={t('clients.alias.edit')}
               description={t('clients.alias.hint')}
               onPress={() => setStep('editAlias')}

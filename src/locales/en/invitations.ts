@@ -11,7 +11,7 @@ export const invitations = {
   ready: {
     title: 'Invitation ready',
     validity: 'It works once and expires on {{date}}.',
-    validityWithAlias: 'For {{alias}} · It works once and expires on {{date}}.',
+    validityWithAlias: 'For {{alias}}\nIt works once and expires on {{date}}.',
     qrCode: 'QR code of the invitation link',
     scanHint: 'In the room? Your client can scan this with the phone’s camera.',
     copy: 'Copy',

@@ -13,7 +13,7 @@ export const invitations: typeof english = {
   ready: {
     title: 'Convite pronto',
     validity: 'Vale uma vez e expira em {{date}}.',
-    validityWithAlias: 'Para {{alias}} · Vale uma vez e expira em {{date}}.',
+    validityWithAlias: 'Para {{alias}}\nVale uma vez e expira em {{date}}.',
     qrCode: 'QR code do link do convite',
     scanHint: 'A pessoa está com você? É só apontar a câmera do celular.',
     copy: 'Copiar',

@@ -26,6 +26,15 @@ const invitationsApi = baseApi.injectEndpoints({
     revokeInvitation: build.mutation<None, string>({
       query: (id) => ({ method: 'DELETE', url: `/invitations/${encodeURIComponent(id)}` }),
       invalidatesTags: ['Invitations'],
+      // The refetch may be slow or fail, and a revoked link must not be offered meanwhile.
+      async onQueryStarted(id, { dispatch, queryFulfilled }): Promise<void> {
+        if (!(await queryFulfilled.catch(() => null))) return;
+        dispatch(
+          invitationsApi.util.updateQueryData('getInvitations', undefined, (invitations) =>
+            invitations.filter((invitation) => invitation.id !== id),
+          ),
+        );
+      },
     }),
   }),
 });

@@ -1,5 +1,6 @@
 /** Sends the outbox, one item at a time. */
 import { toApiError } from '@/services/api-error';
+import { computeRetryDelay } from '@/services/retry-delay';
 
 import { withAccountStorage } from '../account-storage';
 import { loadStoredMonths, updateCache } from '../journal/cache';
@@ -15,15 +16,6 @@ import {
   selectOutboxItem,
   selectOutboxItems,
 } from './slice';
-
-const FIRST_RETRY_DELAY_MS = 2000;
-const MAX_RETRY_DELAY_MS = 5 * 60 * 1000;
-
-/** Exponential with jitter, so that phones do not all return together after an outage. */
-function computeRetryDelay(previousFailureCount: number, retryAfterSeconds = 0): number {
-  const ceilingMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** previousFailureCount, MAX_RETRY_DELAY_MS);
-  return Math.max(ceilingMs * (0.5 + Math.random() / 2), retryAfterSeconds * 1000);
-}
 
 /** An expired session or a missing consent pauses the outbox. */
 function selectNextItem(state: RootState): OutboxItem | undefined {
