@@ -29,6 +29,11 @@ async function scrollToEnd() {
   await act(async () => fireEvent(screen.UNSAFE_getByType(SectionList), 'endReached'));
 }
 
+/** Removes what the sign-in downloaded. */
+function clearJournalCache({ keyValueStore: { values } }: TestAdapters) {
+  [...values.keys()].filter((key) => key.includes('cache/')).forEach((key) => values.delete(key));
+}
+
 /** A phone that saved `logs` without a connection during an earlier launch. */
 async function createPhoneWithOutbox(logs: Partial<ThoughtLogFields>[]) {
   const context = await createClientWithPhone();
@@ -107,9 +112,7 @@ describe('without the server', () => {
   it('never calls an unreachable journal empty, and loads it on Retry', async () => {
     const { server, client, phone } = await createClientWithPhone();
     server.addThoughtLog(client, { situation: 'Dinner', occurredAt: '2020-05-05T10:00:00-03:00' });
-    phone.keyValueStore.values.forEach((_value, key, values) => {
-      if (key.includes('cache/')) values.delete(key);
-    });
+    clearJournalCache(phone);
     server.faults.dropRequest({ count: Infinity });
     await openList(phone);
 
@@ -119,6 +122,29 @@ describe('without the server', () => {
     await pressButton('Retry');
 
     expect(await screen.findByText('Dinner')).toBeOnTheScreen();
+  });
+
+  it('says that rows may be missing when the next page fails, and loads it on Retry', async () => {
+    const { server, client, phone } = await createClientWithPhone();
+    for (let index = 0; index < 35; index += 1) {
+      server.addThoughtLog(client, { occurredAt: '2020-05-05T10:00:00-03:00' });
+    }
+    clearJournalCache(phone);
+    await openList(phone);
+    await waitFor(() => expect(listRowSituations()).toHaveLength(30));
+    server.faults.respondWithError('service_unavailable', {
+      path: '/thoughtlogs',
+      count: Infinity,
+    });
+
+    await waitFor(async () => {
+      await scrollToEnd();
+      expect(screen.getByText(/^Some thought logs may be missing/)).toBeOnTheScreen();
+    });
+    server.faults.clear();
+    await pressButton('Retry');
+
+    await waitFor(() => expect(listRowSituations()).toHaveLength(35));
   });
 
   it.each(['dropResponse', 'respondWithHtml'] as const)(

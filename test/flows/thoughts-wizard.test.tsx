@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { BackHandler, Platform } from 'react-native';
+import { BackHandler, Dimensions, Platform } from 'react-native';
 
 import { renderApp, setClock } from '@test/helpers/render-app';
 import {
@@ -205,6 +205,23 @@ describe('when it happened', () => {
     await pressButton('No, save now');
 
     expect(await findServerLog()).toMatchObject({ occurredAt: '2027-03-09T23:15:00.000-03:00' });
+  });
+});
+
+describe('at 320 points and 200% font', () => {
+  const defaultWindow = Dimensions.get('window');
+  beforeEach(() => Dimensions.set({ window: { width: 320, height: 568, scale: 2, fontScale: 2 } }));
+  afterEach(() => act(async () => Dimensions.set({ window: defaultWindow })));
+
+  it('gives the longest emotion name half of the row', async () => {
+    await openWizard();
+    await answerStep('Situation', 'A meeting');
+
+    await answerStep('Automatic thought', 'A thought');
+
+    let cell = screen.getByRole('checkbox', { name: 'Indifference' }).parent;
+    while (cell && !cell.props.style?.width) cell = cell.parent;
+    expect(cell?.props.style).toEqual({ width: '50%' });
   });
 });
 

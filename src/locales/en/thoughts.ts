@@ -61,7 +61,7 @@ export const thoughts = {
     optionalField: '{{field}} · optional',
     yes: 'Yes, go further',
     no: 'No, save now',
-    editing: 'Editing this log',
+    editing: 'Editing',
     saveChanges: 'Save changes',
     flagDescription: 'Mark it as something you want to talk about.',
     saved: 'Thought log saved',

@@ -63,7 +63,7 @@ export const thoughts: typeof english = {
     optionalField: '{{field}} · opcional',
     yes: 'Sim, ir além',
     no: 'Não, salvar agora',
-    editing: 'Editando o registro',
+    editing: 'Editando',
     saveChanges: 'Salvar alterações',
     flagDescription: 'Marque se quiser conversar sobre isso.',
     saved: 'Registro salvo',

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SharingNote } from '@/components/journal/sharing-note';
 import { Heading, Text } from '@/components/ui/text';
@@ -18,6 +18,9 @@ import { GoFurtherPreview } from './go-further-preview';
 import { OccurredAtField } from './occurred-at-field';
 import { isRequiredField, TextAnswer } from './text-answer';
 
+/** In a narrower window, at font scale 1, the title size would split a word of the question. */
+const MIN_WIDTH_FOR_TITLE = 240;
+
 interface StepContentProps {
   wizard: ThoughtWizard;
   draftStatus?: string;
@@ -26,6 +29,7 @@ interface StepContentProps {
 /** The question and the inputs of the wizard's current step, as the children of a `Screen`. */
 export function StepContent({ wizard, draftStatus }: StepContentProps): ReactNode {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
   const { step, fields } = wizard;
   const field = getStepField(step);
   const isTextStep = field !== 'emotions' && field !== 'restructured';
@@ -41,7 +45,9 @@ export function StepContent({ wizard, draftStatus }: StepContentProps): ReactNod
             ? t('thoughts.wizard.optionalField', { field: fieldName })
             : fieldName}
         </Text>
-        <Heading>{question}</Heading>
+        <Heading variant={width / fontScale >= MIN_WIDTH_FOR_TITLE ? 'title' : 'heading'}>
+          {question}
+        </Heading>
         {!isTextStep && <Text color="textSecondary">{t(`thoughts.steps.${field}.hint`)}</Text>}
       </View>
       {field === 'situation' && <OccurredAtField wizard={wizard} />}
