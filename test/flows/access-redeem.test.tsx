@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 
 import type { Invitation } from '@/types/api';
@@ -191,6 +191,10 @@ describe('creating the sign-in', () => {
 
     await setNetworkState(false);
     await setNetworkState(true);
+    // The lookup runs again, and now finds the code used.
+    await waitFor(() =>
+      expect(server.requests.filter(({ method }) => method === 'GET')).toHaveLength(2),
+    );
     await pressButton('Retry');
 
     expect(await findHeading('Before you begin')).toBeOnTheScreen();

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { SPACING } from '@/constants/theme';
 import { saveCheckIn } from '@/store/outbox';
 import {
   CONSENT_VIEWPORT_HEIGHT,
@@ -46,6 +47,15 @@ describe('the first consent', () => {
     expect(getAcceptButton()).toBeDisabled();
     scrollConsent(endOffset);
     scrollConsent(0);
+
+    expect(getAcceptButton()).toBeEnabled();
+  });
+
+  test('Accept enables when a screen reader scrolls just the last paragraph into view', async () => {
+    await launchApp();
+    await layOutConsent(LONG_TEXT_HEIGHT);
+
+    scrollConsent(LONG_TEXT_HEIGHT - SPACING.card - CONSENT_VIEWPORT_HEIGHT);
 
     expect(getAcceptButton()).toBeEnabled();
   });
