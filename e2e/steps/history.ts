@@ -38,6 +38,8 @@ export async function fillSampleJournal(backend: Backend, client: TestClient): P
     situation: 'Jantar com a minha família',
     automaticThought: 'Ninguém notaria se eu saísse da mesa.',
     emotions: [{ emotion: 'sadness', intensity: 4 }],
+    bodyReactions: 'Nó na garganta, braços pesados.',
+    behaviour: 'Fiquei em silêncio e saí cedo.',
     flaggedForSession: true,
   });
   await backend.saveThoughtLog(client, { situation: 'Minha chefe remarcou a reunião sem avisar' });

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { JournalCalendar } from '@/components/history/journal-calendar';
 import { PullToRefresh } from '@/components/ui/pull-to-refresh';
 import { Screen } from '@/components/ui/screen';
-import { useClientRead } from '@/hooks/use-client-read';
 import { useMonthSelection } from '@/hooks/use-month-selection';
 import { useScrollIntoView } from '@/hooks/use-scroll-into-view';
+import { useViewedMarker } from '@/hooks/use-viewed-marker';
 import { useGetClientMonthQuery } from '@/store/api/client-journal';
 
 import type { TabProps } from './tab-props';
@@ -21,7 +21,7 @@ export function CalendarTab({
   const selection = useMonthSelection(today);
   const { screenProps, scrollIntoView } = useScrollIntoView();
   const query = useGetClientMonthQuery({ clientId, month: selection.month });
-  useClientRead(linkId, query);
+  useViewedMarker(linkId, query);
   const { currentData: history, error, isFetching } = query;
   const loadStatus = history ? 'ready' : 'loading';
   const refresh = (): Promise<unknown> => Promise.all([query.refetch(), refetchClient()]);

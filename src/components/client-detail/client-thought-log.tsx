@@ -13,7 +13,6 @@ import { Screen } from '@/components/ui/screen';
 import { BackButton, ScreenHeader } from '@/components/ui/screen-header';
 import { Text } from '@/components/ui/text';
 import { useClientLabel } from '@/hooks/use-client-label';
-import { useLinkCheckOnDenial } from '@/hooks/use-client-read';
 import { useClientToday } from '@/hooks/use-client-today';
 import { useGoBack } from '@/hooks/use-go-back';
 import { toApiError } from '@/services/api-error';
@@ -28,7 +27,6 @@ export function ClientThoughtLog({ client, id }: { client: ClientSummary; id: st
   const today = useClientToday(client);
   const query = useGetClientThoughtLogQuery({ clientId: client.clientId, id });
   const { currentData: log, error, isFetching, refetch } = query;
-  useLinkCheckOnDenial(error);
 
   function renderContent(): ReactNode {
     // Checked first, because a query keeps its previous data when a refetch fails.

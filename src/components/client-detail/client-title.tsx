@@ -19,7 +19,7 @@ export function ClientTitle({ client }: { client: ClientSummary }): ReactNode {
   const firstDate = formatInstant(client.createdAt);
 
   return (
-    <View>
+    <View style={styles.title}>
       <View style={styles.row}>
         <Heading style={styles.name}>{name}</Heading>
         <ClientStatusBadge status={client.status} />
@@ -34,6 +34,8 @@ export function ClientTitle({ client }: { client: ClientSummary }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', columnGap: SPACING.sm },
-  name: { flex: 1 },
+  title: { gap: 2 },
+  // The badge moves to a line of its own before a long name breaks.
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.xs },
+  name: { flexGrow: 1, flexShrink: 1 },
 });

@@ -12,8 +12,8 @@ import { Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
-import { useClientRead } from '@/hooks/use-client-read';
 import { useClientTimeline, type ClientTimeline } from '@/hooks/use-client-timeline';
+import { useViewedMarker } from '@/hooks/use-viewed-marker';
 
 import type { TabProps } from './tab-props';
 import { TimelineRow } from './timeline-row';
@@ -30,7 +30,7 @@ export function EntriesTab({
   const { t } = useTranslation();
   const bottomInset = useBottomInset();
   const timeline = useClientTimeline(clientId);
-  useClientRead(linkId, timeline);
+  useViewedMarker(linkId, timeline);
   const { entries, error, isLoadMoreError, isFetching, loadMore } = timeline;
   const refresh = (): Promise<unknown> => Promise.all([timeline.refetch(), refetchClient()]);
   const retryProps = { error, onRetry: refresh, isRetrying: isFetching };

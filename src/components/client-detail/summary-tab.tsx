@@ -7,7 +7,7 @@ import { PullToRefresh } from '@/components/ui/pull-to-refresh';
 import { RetryNotice } from '@/components/ui/retry-notice';
 import { Screen } from '@/components/ui/screen';
 import { addDays } from '@/domain/days';
-import { useClientRead } from '@/hooks/use-client-read';
+import { useViewedMarker } from '@/hooks/use-viewed-marker';
 import { useGetClientDayRangeQuery } from '@/store/api/client-journal';
 
 import { PeriodCard, PeriodCharts, PeriodChartsSkeleton } from './period-card';
@@ -36,7 +36,7 @@ export function SummaryTab({
   const { t } = useTranslation();
   const period = { firstDay: addDays(today, 1 - dayCount), lastDay: today };
   const query = useGetClientDayRangeQuery({ clientId, ...period });
-  useClientRead(linkId, query);
+  useViewedMarker(linkId, query);
   const { currentData: history, error, isFetching } = query;
   const hasEntries = history && history.checkIns.length + history.thoughtLogs.length > 0;
   const refresh = (): Promise<unknown> => Promise.all([query.refetch(), refetchClient()]);

@@ -1,9 +1,9 @@
 import type { clientDetail as english } from '../en/client-detail';
 
 export const clientDetail: typeof english = {
-  linkedSince: 'Vínculo desde {{date}} · só leitura',
+  linkedSince: 'Vínculo desde {{date}} · só\u00A0leitura',
   linkPeriod: 'Vínculo de {{firstDate}} a {{lastDate}}',
-  readOnly: '{{name}} · só leitura',
+  readOnly: '{{name}} · só\u00A0leitura',
   tabs: { summary: 'Resumo', calendar: 'Calendário', entries: 'Registros' },
   summary: {
     title: 'Últimos {{dayCount}} dias',

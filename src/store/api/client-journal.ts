@@ -10,6 +10,7 @@ import { compareThoughtLogs } from '@/domain/thought-log';
 import type { ApiError } from '@/services/api-error';
 import type { CheckInPage, History, ThoughtLog, ThoughtLogPage } from '@/types/api';
 
+import { baseApi } from './base-api';
 import { baseQuery, REFETCH_OPTIONS } from './base-query';
 
 interface ClientArgument {
@@ -17,7 +18,7 @@ interface ClientArgument {
 }
 
 interface QueryLifecycle {
-  dispatch: (thunk: ReturnType<typeof evictClientJournal>) => void;
+  dispatch: (action: UnknownAction | ReturnType<typeof evictClientJournal>) => void;
   queryFulfilled: Promise<unknown>;
 }
 
@@ -34,6 +35,8 @@ const clientQueryOptions = {
     await lifecycle.queryFulfilled.catch(({ error }: { error?: ApiError }) => {
       if (error?.code !== 'access_denied') return;
       lifecycle.dispatch(evictClientJournal((id) => id === clientId));
+      // The link has ended, and the screens learn that from the client list.
+      lifecycle.dispatch(baseApi.util.invalidateTags(['Clients']));
     });
   },
 };
