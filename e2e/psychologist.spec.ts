@@ -1,6 +1,7 @@
 import type { Page, WebSocket } from '@playwright/test';
 import dayjs from 'dayjs';
 
+import type { Invitation } from '../src/types/api';
 import { readAndAcceptConsent, submitRedeemForm } from './steps/access';
 import { createCheckIn } from './steps/check-in';
 import { createUniqueEmail, PASSWORD } from './support/backend';
@@ -38,7 +39,12 @@ test('a new invitation shows its link and is listed as pending for 7 days', asyn
   await getButton(page, 'Create invitation').click();
   await getButton(page, 'Copy').click();
 
-  const [{ url, createdAt }] = (await backend.callApi(psychologist, 'GET', '/invitations')).items;
+  const { items } = await backend.callApi<{ items: [Invitation] }>(
+    psychologist,
+    'GET',
+    '/invitations',
+  );
+  const [{ url, createdAt }] = items;
   await expect(page.getByText(url)).toBeVisible();
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(url);
   await getButton(page, 'Done').click();

@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { addDays, createTimestamp, getTimestampDay } from '@/domain/days';
 import type { ClientSummary } from '@/types/api';
 
+import { useClientToday } from './use-client-today';
 import { useDateFormat } from './use-date-format';
 
-/** The lines under a client's name. `today` is the date in the client's time zone. */
-export function useClientDetails(client: ClientSummary, today: string): string[] {
+/** The lines under a client's name. Check-in days are relative to the client's own day. */
+export function useClientDetails(client: ClientSummary): string[] {
   const { t } = useTranslation();
+  const today = useClientToday(client);
   const formatDate = useDateFormat();
   const { alias, lastCheckInDay, awaitingConsent, createdAt, endedAt } = client;
 

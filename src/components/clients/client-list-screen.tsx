@@ -10,11 +10,9 @@ import { PullToRefresh } from '@/components/ui/pull-to-refresh';
 import { ScreenFrame, screenStyles } from '@/components/ui/screen';
 import { Skeleton } from '@/components/ui/skeleton';
 import { SPACING } from '@/constants/theme';
-import { getTodayAtOffset } from '@/domain/days';
 import { matchesQuery } from '@/domain/search';
 import { useClientLabel } from '@/hooks/use-client-label';
 import { useRefetchOnFocus } from '@/hooks/use-refetch-on-focus';
-import { useToday } from '@/hooks/use-today';
 import { useGetClientsQuery } from '@/store/api/clients';
 import type { ClientSummary } from '@/types/api';
 
@@ -29,7 +27,6 @@ const SKELETON_ROW_COUNT = 4;
 export function ClientListScreen(): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
-  const phoneToday = useToday();
   const getClientLabel = useClientLabel();
   const [query, setQuery] = useState('');
   const { data: clients, error, isFetching, refetch } = useGetClientsQuery();
@@ -41,13 +38,12 @@ export function ClientListScreen(): ReactNode {
   const retryProps = { error, onRetry: refetch, isRetrying: isFetching };
 
   function renderRow({ item: client, index }: ListRenderItemInfo<ClientSummary>): ReactElement {
-    const { status, utcOffsetMinutes } = client;
+    const { status } = client;
     const isLast = matches[index + 1]?.status !== status;
     return (
       <View style={isLast && styles.groupEnd}>
         <ClientRow
           client={client}
-          today={utcOffsetMinutes === null ? phoneToday : getTodayAtOffset(utcOffsetMinutes)}
           isFirst={matches[index - 1]?.status !== status}
           isLast={isLast}
         />

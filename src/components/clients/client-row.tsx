@@ -21,8 +21,6 @@ const MIN_WIDTH_FOR_SIDE_BADGES = 350;
 
 interface ClientRowProps {
   client: ClientSummary;
-  /** The date in the client's time zone. */
-  today: string;
   /** The rows of a group are drawn as one card. */
   isFirst: boolean;
   isLast: boolean;
@@ -30,7 +28,6 @@ interface ClientRowProps {
 
 export const ClientRow = memo(function ClientRow({
   client,
-  today,
   isFirst,
   isLast,
 }: ClientRowProps): ReactNode {
@@ -39,7 +36,7 @@ export const ClientRow = memo(function ClientRow({
   const theme = useTheme();
   const { fontScale, width } = useWindowDimensions();
   const name = useClientLabel()(client);
-  const details = useClientDetails(client, today);
+  const details = useClientDetails(client);
   const { status, newEntryCount: count } = client;
   const isStacked = width / fontScale < MIN_WIDTH_FOR_SIDE_BADGES;
   const newEntries = count > 0 ? [t('clients.row.newEntries', { count })] : [];

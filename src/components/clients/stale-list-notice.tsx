@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/ui/button';
-import { Notice } from '@/components/ui/notice';
+import { RetryNotice } from '@/components/ui/retry-notice';
 import { SPACING } from '@/constants/theme';
 import { toApiError } from '@/services/api-error';
 
@@ -14,25 +13,16 @@ interface StaleListNoticeProps {
 }
 
 /** Heads a list whose refetch failed, above the rows that loaded earlier. */
-export function StaleListNotice({ error, onRetry, isRetrying }: StaleListNoticeProps): ReactNode {
+export function StaleListNotice(props: StaleListNoticeProps): ReactNode {
   const { t } = useTranslation();
-  if (!error) return null;
-  const isOffline = toApiError(error).code === 'offline';
+  if (!props.error) return null;
+  const isOffline = toApiError(props.error).code === 'offline';
   return (
     <View style={styles.container}>
-      <Notice
-        tone={isOffline ? 'neutral' : 'warning'}
-        icon={isOffline ? 'cloud-offline-outline' : 'alert-circle-outline'}
+      <RetryNotice
         message={t(isOffline ? 'clients.stale.offline' : 'clients.stale.failed')}
-      >
-        <Button
-          variant="surface"
-          size="compact"
-          label={t('common.retry')}
-          busy={isRetrying}
-          onPress={onRetry}
-        />
-      </Notice>
+        {...props}
+      />
     </View>
   );
 }
