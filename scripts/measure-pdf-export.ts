@@ -1,4 +1,4 @@
-/** Measures the journal's HTML and its printing. Run it with `npx tsx --expose-gc`. */
+/** Measures the journal's HTML and its printing. docs/privacy.md holds the results. */
 import { chromium } from '@playwright/test';
 import { createInstance } from 'i18next';
 

@@ -56,7 +56,9 @@ test('Professional and consent', async ({ page, device, backend, t, captureScree
   await stopButtons.click();
   await captureScreen('settings/stop-sharing');
   await stopButtons.last().click();
-  await expect(page.getByText(t('settings.professional.unlinkedTitle'))).toBeVisible();
+  await expect(
+    page.getByRole('heading', { name: t('settings.professional.unlinkedTitle') }),
+  ).toBeVisible();
   await captureScreen('settings/no-professional');
 });
 

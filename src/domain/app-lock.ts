@@ -1,6 +1,6 @@
 /** Decides whether the app was in the background long enough to lock. */
 
-export const LOCK_TIMEOUT_MS = 60_000;
+const LOCK_TIMEOUT_MS = 60_000;
 /** Allows for the small corrections of network time. */
 const CLOCK_DRIFT_TOLERANCE_MS = 2_000;
 

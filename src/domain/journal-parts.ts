@@ -9,9 +9,9 @@ import { getMonth } from './days';
 export type JournalEntry = CheckIn | ThoughtLog;
 
 /** A weight estimates printed length in characters. A part of this weight ends with its month. */
-export const TARGET_PART_WEIGHT = 400_000;
+const TARGET_PART_WEIGHT = 400_000;
 /** A part of this weight ends at once. */
-export const MAX_PART_WEIGHT = 600_000;
+const MAX_PART_WEIGHT = 600_000;
 
 const CHECK_IN_LAYOUT_WEIGHT = 200;
 const THOUGHT_LOG_LAYOUT_WEIGHT = 600;

@@ -16,6 +16,7 @@ export function findHeading(name: string | RegExp) {
 
 /** For a dialog's button that has the same name as one on the screen below. */
 export async function pressDialogButton(name: string | RegExp) {
-  const dialog = within(screen.UNSAFE_getByType(Modal));
+  const [innermostModal] = screen.UNSAFE_getAllByType(Modal).reverse();
+  const dialog = within(innermostModal);
   fireEvent.press(await dialog.findByRole('button', { name, disabled: false }));
 }

@@ -43,6 +43,12 @@ export default function DeleteAccountScreen(): ReactNode {
           message={t('settings.deletion.offline')}
         />
       )}
+      <ActionCard
+        leading={<Avatar icon="download-outline" />}
+        title={t('settings.deletion.downloadTitle')}
+        description={t('settings.deletion.downloadDescription')}
+        onPress={() => router.navigate('/my-data/download')}
+      />
       <FactGroup
         title={t('settings.deletion.removedGroup')}
         iconColor="error"
@@ -53,12 +59,6 @@ export default function DeleteAccountScreen(): ReactNode {
           { icon: 'key-outline', text: t('settings.deletion.removed.signIn') },
           { icon: 'phone-portrait-outline', text: t('settings.deletion.removed.phone') },
         ]}
-      />
-      <ActionCard
-        leading={<Avatar icon="download-outline" />}
-        title={t('settings.deletion.downloadTitle')}
-        description={t('settings.deletion.downloadDescription')}
-        onPress={() => router.navigate('/my-data/download')}
       />
       <Footnote icon="information-circle-outline" text={t('settings.deletion.notRemoved')} />
       {isConfirming && <DeleteAccountDialog onClose={() => setIsConfirming(false)} />}

@@ -26,8 +26,8 @@ export function StopSharingDialog({ onClose }: { onClose: () => void }): ReactNo
 
   return (
     <Dialog
-      title={t('settings.stopSharing.title', { name: link.psychologistName })}
-      message={t('settings.stopSharing.message')}
+      title={t('settings.stopSharing.title')}
+      message={t('settings.stopSharing.message', { name: link.psychologistName })}
       actions={[
         {
           label: t('settings.stopSharing.action'),

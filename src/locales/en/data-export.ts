@@ -1,6 +1,6 @@
 export const dataExport = {
   title: 'Download my data',
-  description: 'Your journal is yours. Keep a copy whenever you like.',
+  description: 'Your journal is yours. Keep a copy any time.',
   unsent_one: '{{count}} entry is still waiting to sync, so it will not be in the files.',
   unsent_other: '{{count}} entries are still waiting to sync, so they will not be in the files.',
   unprotected: 'The files have no password. Anyone who gets one can read it.',

@@ -32,9 +32,9 @@ export const settings = {
   },
   stopSharing: {
     action: 'Stop sharing',
-    title: 'Stop sharing with {{name}}?',
+    title: 'Stop sharing your journal?',
     message:
-      'They will no longer see any of your entries, earlier ones included. You keep your journal and can go on writing. Sharing again takes a new invitation.',
+      '{{name}} will no longer see any of your entries, earlier ones included. You keep your journal and can go on writing. Sharing again takes a new invitation.',
     cancel: 'Keep sharing',
     done: 'You stopped sharing your journal',
   },

@@ -34,9 +34,9 @@ export const settings: typeof english = {
   },
   stopSharing: {
     action: 'Parar de compartilhar',
-    title: 'Parar de compartilhar com {{name}}?',
+    title: 'Parar de compartilhar o diário?',
     message:
-      'Essa pessoa deixa de ver todos os seus registros, inclusive os antigos. O diário fica com você, que pode continuar escrevendo. Para compartilhar de novo, será preciso um novo convite.',
+      '{{name}} deixa de ver todos os seus registros, inclusive os antigos. O diário fica com você, que pode continuar escrevendo. Para compartilhar de novo, será preciso um novo convite.',
     cancel: 'Continuar compartilhando',
     done: 'Você parou de compartilhar o diário',
   },
