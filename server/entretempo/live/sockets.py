@@ -13,23 +13,47 @@ from flask import Flask, Response, request
 from flask_socketio import SocketIO, join_room
 from socketio import RedisManager
 from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
+from sqlalchemy.exc import SQLAlchemyError
 
 from entretempo.accounts.models import Role
 from entretempo.accounts.sessions import authenticate_token
 from entretempo.errors import ApiError, ErrorCode
 from entretempo.settings import REDIS_TIMEOUTS, Settings
 
-AUTHENTICATION_TIMER = "entretempo.authentication_timer"
+SESSION_MONITOR = "entretempo.session_monitor"
 MAX_MESSAGE_BYTES = 4096
 
 socketio = SocketIO()
 
 
+class SessionMonitor(threading.Thread):
+    """Closes a socket that never authenticates, or whose session has ended, to free its slot."""
+
+    def __init__(self, app: Flask, environ: WSGIEnvironment, interval_seconds: float) -> None:
+        super().__init__(daemon=True)
+        self.app = app
+        self.environ = environ
+        self.interval_seconds = interval_seconds
+        self.token = ""
+        self.stopped = threading.Event()
+
+    def run(self) -> None:
+        while not self.stopped.wait(self.interval_seconds):
+            try:
+                # A database outage proves nothing about the session, so the next check decides.
+                with suppress(SQLAlchemyError), self.app.app_context():
+                    authenticate_token(self.token)
+            except ApiError:
+                close_connection(self.environ)
+                return
+
+
 class SocketLimiter:
     """WSGI middleware that keeps sockets, each of which holds a thread, from starving requests."""
 
-    def __init__(self, wsgi_app: WSGIApplication, settings: Settings) -> None:
-        self.wsgi_app = wsgi_app
+    def __init__(self, app: Flask, settings: Settings) -> None:
+        self.app = app
+        self.wsgi_app: WSGIApplication = app.wsgi_app
         self.slots = threading.Semaphore(settings.socket_threads)
         self.authentication_timeout = settings.socket_authentication_timeout
 
@@ -40,13 +64,13 @@ class SocketLimiter:
             body = ApiError(ErrorCode.SERVICE_UNAVAILABLE).body.model_dump_json(exclude_none=True)
             return Response(body, 503, mimetype="application/json")(environ, start_response)
 
-        timer = threading.Timer(self.authentication_timeout, close_connection, [environ])
-        environ[AUTHENTICATION_TIMER] = timer
-        timer.start()
+        monitor = SessionMonitor(self.app, environ, self.authentication_timeout)
+        environ[SESSION_MONITOR] = monitor
+        monitor.start()
         try:
             return self.wsgi_app(environ, start_response)
         finally:
-            timer.cancel()
+            monitor.stopped.set()
             self.slots.release()
 
 
@@ -90,7 +114,7 @@ def init_sockets(app: Flask, settings: Settings) -> None:
         logger=logging.getLogger("socketio"),
         engineio_logger=logging.getLogger("engineio"),
     )
-    app.wsgi_app = SocketLimiter(app.wsgi_app, settings)  # type: ignore[method-assign]
+    app.wsgi_app = SocketLimiter(app, settings)  # type: ignore[method-assign]
 
 
 @socketio.on("connect")
@@ -102,5 +126,5 @@ def authenticate_socket(auth: object = None) -> None:
         raise SocketRefusedError(error.body.code) from None
     if caller.role is not Role.PSYCHOLOGIST:
         raise SocketRefusedError(ErrorCode.ACCESS_DENIED)
-    request.environ[AUTHENTICATION_TIMER].cancel()
+    request.environ[SESSION_MONITOR].token = token
     join_room(str(caller.session_id))

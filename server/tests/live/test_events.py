@@ -1,4 +1,7 @@
+from contextlib import suppress
+
 import pytest
+from simple_websocket import ConnectionClosed
 
 from entretempo.journal import check_ins
 from tests.support.factories import (
@@ -106,4 +109,5 @@ def test_no_event_is_sent_after_the_session_ends(
     put_check_in(client)
 
     assert len(receive_events(open_socket, new_session)) == 1
-    assert ended_socket.receive_event(timeout=0) is None
+    with suppress(ConnectionClosed):
+        assert ended_socket.receive_event(timeout=0) is None

@@ -1,7 +1,10 @@
 import pytest
+from simple_websocket import ConnectionClosed
+from simple_websocket import ConnectionError as HandshakeError
 
 from tests.support.factories import build_check_in, put_check_in
 from tests.support.processes import wait_until
+from tests.support.sockets import SocketClient
 
 
 @pytest.mark.parametrize("auth", [{}, {"token": "wrong"}, {"token": 7}, {"token": "\ud800"}])
@@ -29,8 +32,14 @@ def test_own_and_configured_origins_connect(server, open_socket, psychologist, o
     assert socket.authenticate({"token": psychologist.token}) is None
 
 
-def test_foreign_origin_is_refused(open_socket):
-    assert open_socket({"Origin": "https://elsewhere.example.com"}) is None
+def test_foreign_origin_is_refused(server):
+    def get_handshake_status():
+        with pytest.raises(HandshakeError) as refusal:
+            SocketClient(server, {"Origin": "https://elsewhere.example.com"})
+        return refusal.value.status_code
+
+    # Earlier tests' sockets can still fill the slots, which answers 503.
+    wait_until(lambda: get_handshake_status() == 400)
 
 
 def test_polling_transport_is_refused(server):
@@ -47,6 +56,16 @@ def test_only_unauthenticated_sockets_are_closed(subscribe, open_socket, psychol
 
     put_check_in(client)
     assert authenticated.receive_event()["resource"] == "journal"
+
+
+def test_socket_is_closed_once_its_session_ends(subscribe, psychologist):
+    socket = subscribe(psychologist)
+
+    psychologist.post("/auth/logout")
+
+    # The timeout is shorter than the ping interval, so an unanswered ping cannot be the cause.
+    with pytest.raises(ConnectionClosed):
+        socket.receive_event(timeout=20)
 
 
 @pytest.mark.parametrize("is_authenticated", [True, False])
