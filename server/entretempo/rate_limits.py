@@ -7,9 +7,9 @@ from collections.abc import Callable
 from contextlib import suppress
 from typing import Any
 
-import limits
-from flask import Flask, Response, request
+from flask import Flask, Response, abort, request
 from flask_limiter import Limiter
+from limits import parse
 from redis import RedisError
 
 from entretempo.encryption import compute_keyed_hash
@@ -23,6 +23,7 @@ ACCOUNT_GUESS_LIMIT = "10 per 15 minutes"
 ADDRESS_GUESS_LIMIT = "100 per 15 minutes"
 ACCOUNT_MAIL_LIMIT = "5 per hour"
 ADDRESS_MAIL_LIMIT = "100 per hour"
+PASSWORD_SCOPE = "password"  # noqa: S105
 
 WRONG_GUESS_CODES = frozenset(
     {
@@ -76,32 +77,47 @@ limit_address_guesses = limiter.shared_limit(
 )
 
 
-def limit_guesses(scope: str, get_email: Callable[[], str]) -> Decorator:
-    """Count wrong guesses. Passwords and codes have a `scope` each, so a reset stays possible."""
-    limit_account = limiter.shared_limit(
-        ACCOUNT_GUESS_LIMIT,
-        scope=scope,
-        key_func=lambda: get_account_key(get_email()),
-        deduct_when=is_wrong_guess,
+def limit_account(
+    limit: str, scope: str, get_email: Callable[[], str], deduct_when: Callable[[Response], bool]
+) -> Decorator:
+    return limiter.shared_limit(
+        limit, scope=scope, key_func=lambda: get_account_key(get_email()), deduct_when=deduct_when
     )
-    return lambda view: limit_address_guesses(limit_account(view))
 
 
-def limit_mail(get_email: Callable[[], str]) -> Decorator:
-    limit_address = limiter.shared_limit(ADDRESS_MAIL_LIMIT, scope="mail", deduct_when=is_success)
-    limit_account = limiter.shared_limit(
-        ACCOUNT_MAIL_LIMIT,
-        scope="mail",
-        key_func=lambda: get_account_key(get_email()),
-        deduct_when=is_success,
-    )
-    return lambda view: limit_address(limit_account(view))
+def limit_password_guesses(get_email: Callable[[], str]) -> Decorator:
+    """Refuse a blocked account or address. `count_password_guess` counts for the account."""
+    check_account = limit_account(ACCOUNT_GUESS_LIMIT, PASSWORD_SCOPE, get_email, lambda _: False)
+    return lambda view: limit_address_guesses(check_account(view))
+
+
+def count_password_guess(email: str, *, is_right: bool) -> None:
+    """Count a wrong password, and answer 429 to any password once the account's limit is used up.
+
+    Simultaneous guesses all pass the check before the view, so this one follows the comparison.
+    """
+    check_limit = limiter.limiter.test if is_right else limiter.limiter.hit
+    with suppress(RedisError):
+        if not check_limit(parse(ACCOUNT_GUESS_LIMIT), get_account_key(email), PASSWORD_SCOPE):
+            abort(429)
 
 
 def clear_password_guesses(email: str) -> None:
     """Let someone who used up their guesses sign in as soon as they have reset the password."""
     with suppress(RedisError):
-        limiter.limiter.clear(limits.parse(ACCOUNT_GUESS_LIMIT), get_account_key(email), "password")
+        limiter.limiter.clear(parse(ACCOUNT_GUESS_LIMIT), get_account_key(email), PASSWORD_SCOPE)
+
+
+# Anyone can use up an account's password reset limits, so each `purpose` has limits of its own.
+def limit_code_guesses(purpose: str, get_email: Callable[[], str]) -> Decorator:
+    check_account = limit_account(ACCOUNT_GUESS_LIMIT, f"code:{purpose}", get_email, is_wrong_guess)
+    return lambda view: limit_address_guesses(check_account(view))
+
+
+def limit_mail(purpose: str, get_email: Callable[[], str]) -> Decorator:
+    check_address = limiter.shared_limit(ADDRESS_MAIL_LIMIT, scope="mail", deduct_when=is_success)
+    check_account = limit_account(ACCOUNT_MAIL_LIMIT, f"mail:{purpose}", get_email, is_success)
+    return lambda view: check_address(check_account(view))
 
 
 def get_retry_seconds() -> int:

@@ -1,7 +1,13 @@
+from collections import Counter
+from functools import partial
+from threading import Barrier
+
 import pytest
 
-from tests.support.api import get_error
+from entretempo.accounts import service
+from tests.support.api import get_error, run_concurrently
 from tests.support.factories import NEW_PASSWORD, post_login, post_redeem
+from tests.support.processes import TIMEOUT_SECONDS
 
 RATE_LIMITED = (429, "rate_limited")
 
@@ -29,6 +35,55 @@ def test_ten_wrong_passwords_from_anywhere_block_the_account(anonymous, client, 
 
     assert get_error(response) == RATE_LIMITED
     assert 800 < int(response.headers["Retry-After"]) <= 902
+
+
+def test_simultaneous_guesses_get_no_more_answers_than_remain(anonymous, client, monkeypatch):
+    guess_passwords(anonymous, client.email, 8)
+    barrier = Barrier(4, timeout=TIMEOUT_SECONDS)
+
+    def verify_together(password, password_hash):
+        barrier.wait()
+        return False
+
+    monkeypatch.setattr(service, "verify_password", verify_together)
+
+    responses = run_concurrently([partial(post_login, anonymous, client.email, "wrong")] * 4)
+
+    assert Counter(response.status_code for response in responses) == {401: 2, 429: 2}
+
+
+def test_right_password_fails_if_the_limit_is_reached_while_it_is_checked(
+    anonymous, client, monkeypatch
+):
+    def verify_during_guesses(password, password_hash):
+        monkeypatch.undo()
+        run_concurrently([partial(guess_passwords, anonymous, client.email, 10)])
+        return True
+
+    monkeypatch.setattr(service, "verify_password", verify_during_guesses)
+
+    response = post_login(anonymous, client.email)
+
+    assert get_error(response) == RATE_LIMITED
+    assert 800 < int(response.headers["Retry-After"]) <= 902
+
+
+def test_wrong_invitation_codes_do_not_block_the_submitted_address(anonymous, client):
+    for _ in range(10):
+        post_redeem(anonymous, {"code": "unknown"}, client.email)
+
+    assert post_login(anonymous, client.email).status_code == 200
+
+
+def test_strangers_reset_attempts_do_not_block_email_confirmation(anonymous, client, mailbox):
+    guess = {"email": client.email, "verificationCode": "0", "password": NEW_PASSWORD}
+    for _ in range(10):
+        anonymous.post("/auth/password-reset", {"email": client.email})
+        anonymous.post("/auth/password-reset/confirm", guess)
+
+    assert client.post("/account/email/code").status_code == 204
+    body = {"verificationCode": mailbox.read_code(client.email)}
+    assert client.post("/account/email/confirm", body).status_code == 200
 
 
 def test_blocked_account_leaves_others_alone(anonymous, client, psychologist):

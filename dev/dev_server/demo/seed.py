@@ -11,6 +11,7 @@ from dev_server.demo.entries import (
 from dev_server.demo.profiles import ClientProfile, load_profiles
 from entretempo.accounts import service as accounts
 from entretempo.accounts.models import User
+from entretempo.accounts.passwords import hash_password
 from entretempo.care_links.models import CareLink, LinkStatus
 from entretempo.consents import service as consents
 from entretempo.consents.models import Consent
@@ -36,7 +37,7 @@ def seed_empty_database() -> None:
 
 def add_client(psychologist: User, profile: ClientProfile) -> None:
     joined_at = get_past_time(profile.first_days_ago, hour=12)
-    client = accounts.create_client(profile.email, PASSWORD)
+    client = accounts.create_client(profile.email, password_hash=hash_password(PASSWORD))
     client.email_confirmed = True
     client.created_at = joined_at
 
@@ -74,7 +75,7 @@ def format_logins() -> str:
     lines = [
         f"  {email:<21}{description}"
         for email, description in descriptions.items()
-        if accounts.find_user(email)
+        if accounts.find_user_id(email)
     ]
     if not lines:
         return "The database has other users, so it holds no demo accounts."

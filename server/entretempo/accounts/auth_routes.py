@@ -3,7 +3,7 @@ from flask import Response
 
 from entretempo.accounts import service, sessions
 from entretempo.accounts.access import get_caller, get_submitted_email, require_role
-from entretempo.accounts.models import Role
+from entretempo.accounts.models import CodePurpose, Role
 from entretempo.accounts.schemas import (
     AuthSession,
     CredentialsInput,
@@ -12,7 +12,12 @@ from entretempo.accounts.schemas import (
 )
 from entretempo.errors import ApiError, ErrorCode
 from entretempo.languages import get_request_language
-from entretempo.rate_limits import clear_password_guesses, limit_guesses, limit_mail
+from entretempo.rate_limits import (
+    clear_password_guesses,
+    limit_code_guesses,
+    limit_mail,
+    limit_password_guesses,
+)
 
 blueprint = APIBlueprint("auth", __name__, url_prefix="/auth")
 
@@ -20,7 +25,7 @@ blueprint = APIBlueprint("auth", __name__, url_prefix="/auth")
 @blueprint.post("/login")
 @blueprint.input(CredentialsInput, arg_name="body")
 @blueprint.output(AuthSession)
-@limit_guesses("password", get_submitted_email)
+@limit_password_guesses(get_submitted_email)
 def sign_in(body: CredentialsInput) -> AuthSession:
     """Sign in with either role.
 
@@ -54,7 +59,7 @@ def sign_out() -> str:
 @blueprint.post("/password-reset")
 @blueprint.input(EmailInput, arg_name="body")
 @blueprint.output({}, 204)
-@limit_mail(get_submitted_email)
+@limit_mail(CodePurpose.PASSWORD_RESET, get_submitted_email)
 def request_password_reset(body: EmailInput) -> str:
     """Mail a reset code if the address is a confirmed one. The answer is the same for any."""
     service.request_password_reset(body.email, get_request_language())
@@ -64,7 +69,7 @@ def request_password_reset(body: EmailInput) -> str:
 @blueprint.post("/password-reset/confirm")
 @blueprint.input(PasswordResetInput, arg_name="body")
 @blueprint.output({}, 204)
-@limit_guesses("code", get_submitted_email)
+@limit_code_guesses(CodePurpose.PASSWORD_RESET, get_submitted_email)
 def reset_password(body: PasswordResetInput) -> Response | str:
     """Set a new password with a mailed code, and end every session.
 

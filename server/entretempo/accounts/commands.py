@@ -5,6 +5,7 @@ from flask.cli import AppGroup
 
 from entretempo.accounts import service, sessions
 from entretempo.accounts.models import Role, User
+from entretempo.accounts.passwords import hash_password
 from entretempo.accounts.schemas import DisplayName, Email, NewPassword
 from entretempo.care_links import service as care_links
 from entretempo.cli import SchemaParameter
@@ -27,10 +28,10 @@ def prompt_password() -> str:
 
 
 def get_locked_user(email: str) -> User:
-    user = service.find_user(email)
-    if user is None:
+    user_id = service.find_user_id(email)
+    if user_id is None:
         raise click.ClickException(f"No account has the email {email}.")
-    return service.lock_user(user.id)
+    return service.lock_user(user_id)
 
 
 @professionals.command("create")
@@ -67,8 +68,8 @@ def disable_professional(email: str) -> None:
 @email_option
 def reset_password(email: str) -> None:
     """Set a new password and end the account's sessions. Prompts for the password."""
-    password = prompt_password()
+    password_hash = hash_password(prompt_password())
     with connect_as_owner():
-        service.replace_password(get_locked_user(email), password)
+        service.replace_password(get_locked_user(email), password_hash=password_hash)
     clear_password_guesses(email)
     click.echo(f"Reset the password of {email}.")

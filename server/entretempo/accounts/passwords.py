@@ -13,11 +13,14 @@ MIN_PASSWORD_LENGTH = 8
 MAX_PASSWORD_BYTES = 72
 # zxcvbn scores 0 and 1 stand for fewer than a million guesses.
 MIN_STRENGTH_SCORE = 2
+# zxcvbn takes seconds of CPU on a long run of symbols, and no common password needs more.
+SCORED_LENGTH = 16
 # zxcvbn's dictionaries are English, so these add what people in Brazil try first.
 COMMON_WORDS = (
     "senha minhasenha mudar trocar teste acesso entretempo brasil amor teamo deus deusefiel "
     "jesus familia felicidade saudade futebol flamengo corinthians palmeiras saopaulo gremio "
-    "cruzeiro vasco santos botafogo fluminense psicologia terapia"
+    "cruzeiro vasco santos botafogo fluminense psicologia terapia euteamo meuamor amorzinho "
+    "jesuscristo deusnocomando abacaxi"
 )
 
 
@@ -30,7 +33,9 @@ def check_new_password(password: str) -> str:
     encoded = encode_password(password)
     if len(encoded) > MAX_PASSWORD_BYTES:
         raise create_field_error(FieldReason.TOO_LONG)
-    if zxcvbn(encoded.decode(), COMMON_WORDS.split())["score"] < MIN_STRENGTH_SCORE:
+    # zxcvbn raises ValueError on a line break after digits.
+    scored_text = encoded.decode()[:SCORED_LENGTH].replace("\n", " ")
+    if zxcvbn(scored_text, COMMON_WORDS.split())["score"] < MIN_STRENGTH_SCORE:
         raise create_field_error(FieldReason.TOO_COMMON)
     return password
 

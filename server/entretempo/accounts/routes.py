@@ -21,7 +21,7 @@ from entretempo.errors import ApiError, ErrorCode
 from entretempo.journal import check_ins, thought_logs
 from entretempo.journal.schemas import CheckInPage, PageQuery, ThoughtLogPage
 from entretempo.languages import get_request_language
-from entretempo.rate_limits import limit_guesses, limit_mail
+from entretempo.rate_limits import limit_code_guesses, limit_mail, limit_password_guesses
 
 blueprint = APIBlueprint("account", __name__, url_prefix="/account")
 
@@ -58,14 +58,13 @@ def delete_account() -> str:
 @require_role(*Role, consent=False)
 @blueprint.input(PasswordChangeInput, arg_name="body")
 @blueprint.output(AuthSession)
-@limit_guesses("password", get_caller_email)
+@limit_password_guesses(get_caller_email)
 def change_password(body: PasswordChangeInput) -> AuthSession:
     """Change the password, end every session and start a new one.
 
     Errors: 403 `invalid_credentials`.
     """
-    user = service.confirm_password(get_caller().id, body.current_password)
-    service.replace_password(user, body.new_password)
+    user = service.change_password(get_caller(), body.current_password, body.new_password)
     return service.sign_in(user)
 
 
@@ -73,14 +72,14 @@ def change_password(body: PasswordChangeInput) -> AuthSession:
 @require_role(*Role, consent=False)
 @blueprint.input(CredentialsInput, arg_name="body")
 @blueprint.output(Account)
-@limit_guesses("password", get_caller_email)
-@limit_mail(get_caller_email)
+@limit_password_guesses(get_caller_email)
+@limit_mail(CodePurpose.EMAIL_CONFIRMATION, get_caller_email)
 def change_email(body: CredentialsInput) -> Account:
     """Set `pendingEmail` and mail it a code. The current address cancels a pending change.
 
     Errors: 403 `invalid_credentials`, 409 `email_taken`.
     """
-    user = service.confirm_password(get_caller().id, body.password)
+    user = service.confirm_password(get_caller(), body.password)
     service.request_email_change(user, body.email, get_request_language())
     return service.describe_account(user)
 
@@ -88,7 +87,7 @@ def change_email(body: CredentialsInput) -> Account:
 @blueprint.post("/email/code")
 @require_role(*Role, consent=False)
 @blueprint.output({}, 204)
-@limit_mail(get_caller_email)
+@limit_mail(CodePurpose.EMAIL_CONFIRMATION, get_caller_email)
 def request_email_code() -> str:
     """Mail a code to the pending address, or else to the unconfirmed one."""
     service.request_code(get_caller().id, CodePurpose.EMAIL_CONFIRMATION, get_request_language())
@@ -99,7 +98,7 @@ def request_email_code() -> str:
 @require_role(*Role, consent=False)
 @blueprint.input(VerificationCodeInput, arg_name="body")
 @blueprint.output(Account)
-@limit_guesses("code", get_caller_email)
+@limit_code_guesses(CodePurpose.EMAIL_CONFIRMATION, get_caller_email)
 def confirm_email(body: VerificationCodeInput) -> Account | Response:
     """Confirm the address that the code was sent to.
 

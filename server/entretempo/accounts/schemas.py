@@ -1,9 +1,11 @@
+import re
 from typing import Annotated
 from uuid import UUID
 
 from email_validator import EmailNotValidError, validate_email
 from pydantic import AfterValidator, BeforeValidator, Field
 
+from entretempo.accounts.codes import CODE_DIGIT_COUNT
 from entretempo.accounts.models import Role
 from entretempo.accounts.passwords import (
     MAX_PASSWORD_BYTES,
@@ -35,9 +37,11 @@ def normalize_email(email: str) -> str:
     return (address.ascii_email or address.normalized).lower()
 
 
-def keep_digits(code: str) -> str:
-    """A pasted code can carry spaces, a hyphen or the words around it."""
-    return "".join(character for character in code if character.isdigit())
+def extract_code(text: str) -> str:
+    """A pasted code can carry spaces, a hyphen or the rest of the mail, which has other digits."""
+    digit_groups: list[str] = re.findall(r"[0-9]+", text)
+    whole_codes = [group for group in digit_groups if len(group) == CODE_DIGIT_COUNT]
+    return whole_codes[0] if whole_codes else "".join(digit_groups)
 
 
 Email = Annotated[
@@ -59,7 +63,7 @@ NewPassword = Annotated[
 DisplayName = Annotated[
     str, Field(min_length=1, max_length=MAX_DISPLAY_NAME_LENGTH), BeforeValidator(clean_label)
 ]
-VerificationCode = Annotated[Text, AfterValidator(keep_digits)]
+VerificationCode = Annotated[Text, AfterValidator(extract_code)]
 
 
 class EmailInput(Schema):

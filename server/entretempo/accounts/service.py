@@ -1,4 +1,8 @@
-"""The rules for accounts and their credentials."""
+"""The rules for accounts and their credentials.
+
+A request runs bcrypt outside any transaction. Otherwise a burst of sign-ins would hold every
+pooled connection, and journal writes would wait for them.
+"""
 
 from uuid import UUID, uuid4
 
@@ -16,6 +20,7 @@ from entretempo.database import db, set_current_user
 from entretempo.errors import ApiError, ErrorCode
 from entretempo.jobs import enqueue_task
 from entretempo.languages import Language
+from entretempo.rate_limits import count_password_guess
 
 
 def get_user(user_id: UUID) -> User:
@@ -29,8 +34,8 @@ def lock_user(user_id: UUID) -> User:
     )
 
 
-def find_user(email: str) -> User | None:
-    return db.session.scalar(sa.select(User).filter_by(email=email))
+def find_user_id(email: str) -> UUID | None:
+    return db.session.scalar(sa.select(User.id).filter_by(email=email))
 
 
 def describe_account(user: User) -> Account:
@@ -53,8 +58,8 @@ def sign_in(user: User) -> AuthSession:
     return AuthSession(token=sessions.start_session(user), account=describe_account(user))
 
 
-def create_client(email: str, password: str) -> User:
-    return add_user(User(role=Role.CLIENT, email=email, password_hash=hash_password(password)))
+def create_client(email: str, *, password_hash: str) -> User:
+    return add_user(User(role=Role.CLIENT, email=email, password_hash=password_hash))
 
 
 def create_psychologist(email: str, display_name: str, password: str) -> User:
@@ -87,28 +92,38 @@ def flush_email() -> None:
 
 
 def authenticate_user(email: str, password: str) -> User | None:
-    """Return the user with these credentials, and make them the transaction's current user."""
-    user = find_user(email)
-    password_hash = user.password_hash if user else None
-    if not verify_password(password, password_hash) or user is None:
+    """Roll back, then return the user with these credentials, locked and set as the current one."""
+    row = db.session.execute(sa.select(User.id, User.password_hash).filter_by(email=email)).first()
+    db.session.rollback()
+    is_right = verify_password(password, row.password_hash if row else None)
+    count_password_guess(email, is_right=is_right)
+    if row is None or not is_right:
         return None
-    set_current_user(user.id)
+    set_current_user(row.id)
     # A password change that committed during the slow comparison must still end this sign-in.
-    user = lock_user(user.id)
-    return user if user.password_hash == password_hash and not user.disabled_at else None
+    user = lock_user(row.id)
+    return user if user.password_hash == row.password_hash and not user.disabled_at else None
 
 
-def confirm_password(user_id: UUID, password: str) -> User:
+def confirm_password(caller: sessions.Caller, password: str) -> User:
     """Check a signed-in user's password. The status is 403, because 401 ends the app's session."""
-    user = lock_user(user_id)
-    if not verify_password(password, user.password_hash):
+    user = authenticate_user(caller.email, password)
+    if user is None or user.id != caller.id:
         raise ApiError(ErrorCode.INVALID_CREDENTIALS, status=403)
     return user
 
 
-def replace_password(user: User, password: str) -> None:
+def change_password(caller: sessions.Caller, current_password: str, new_password: str) -> User:
+    db.session.rollback()
+    password_hash = hash_password(new_password)
+    user = confirm_password(caller, current_password)
+    replace_password(user, password_hash=password_hash)
+    return user
+
+
+def replace_password(user: User, *, password_hash: str) -> None:
     """Set the password, and cancel what someone who knew the old one may have started."""
-    user.password_hash = hash_password(password)
+    user.password_hash = password_hash
     user.pending_email = None
     db.session.flush()
     db.session.execute(sa.delete(OneTimeCode).filter_by(user_id=user.id))
@@ -121,24 +136,24 @@ def request_code(user_id: UUID, purpose: CodePurpose, language: Language) -> Non
 
 def request_password_reset(email: str, language: Language) -> None:
     """Queue a job for an unknown address too, so that neither answer nor timing tells it apart."""
-    user_id = db.session.scalar(sa.select(User.id).filter_by(email=email))
-    request_code(user_id or uuid4(), CodePurpose.PASSWORD_RESET, language)
+    request_code(find_user_id(email) or uuid4(), CodePurpose.PASSWORD_RESET, language)
 
 
 def reset_password(email: str, code: str, password: str) -> bool:
     """Return whether `code` was right. An unknown address runs the same statements."""
-    user = find_user(email) or User(id=uuid4())
-    set_current_user(user.id)
-    db.session.execute(sa.select(User.id).filter_by(id=user.id).with_for_update(key_share=True))
+    password_hash = hash_password(password)
+    user_id = find_user_id(email) or uuid4()
+    set_current_user(user_id)
+    user = db.session.get(User, user_id, with_for_update={"key_share": True}) or User(id=user_id)
     if not codes.consume_code(user, CodePurpose.PASSWORD_RESET, code):
         return False
-    replace_password(user, password)
+    replace_password(user, password_hash=password_hash)
     return True
 
 
 def request_email_change(user: User, email: str, language: Language) -> None:
     """Keep `email` as pending until it is confirmed. The current address cancels the change."""
-    if email != user.email and find_user(email):
+    if email != user.email and find_user_id(email):
         raise ApiError(ErrorCode.EMAIL_TAKEN)
     user.pending_email = None if email == user.email else email
     request_code(user.id, CodePurpose.EMAIL_CONFIRMATION, language)

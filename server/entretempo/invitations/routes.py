@@ -13,7 +13,7 @@ from entretempo.invitations.schemas import (
     InvitationList,
     InvitationPreview,
 )
-from entretempo.rate_limits import limit_address_guesses, limit_guesses
+from entretempo.rate_limits import limit_address_guesses, limit_password_guesses
 
 blueprint = APIBlueprint("invitations", __name__, url_prefix="/invitations")
 
@@ -63,7 +63,7 @@ def preview_invitation(code_or_id: str) -> InvitationPreview:
 @blueprint.post("/<code>/redeem")
 @blueprint.input(NewCredentialsInput, arg_name="body")
 @blueprint.output(AuthSession, 201)
-@limit_guesses("password", get_submitted_email)
+@limit_password_guesses(get_submitted_email)
 def redeem_invitation(code: str, body: NewCredentialsInput) -> AuthSession:
     """Create a linked client account. Repeatable with the same credentials.
 

@@ -10,6 +10,7 @@ import sqlalchemy as sa
 
 from entretempo.accounts import service as accounts
 from entretempo.accounts.models import User
+from entretempo.accounts.passwords import hash_password
 from entretempo.care_links import service as care_links
 from entretempo.clock import get_current_time
 from entretempo.database import db, set_current_user
@@ -122,6 +123,15 @@ def mark_expired_invitations() -> None:
     )
 
 
+def erase_unused_aliases() -> None:
+    """An alias can name a person. Only a pending invitation needs one: a link has its own copy."""
+    db.session.execute(
+        sa.update(Invitation)
+        .where(Invitation.status != InvitationStatus.PENDING, Invitation.alias.is_not(None))
+        .values(alias=None)
+    )
+
+
 def get_invitation(code: str, *, lock: bool) -> Invitation:
     """With `lock`, concurrent redeems and revokes of the invitation run one after another."""
     query = sa.select(Invitation).filter_by(code_hash=hash_code(code))
@@ -147,13 +157,15 @@ def preview_invitation(code: str) -> schemas.InvitationPreview:
 
 def redeem_invitation(code: str, email: str, password: str) -> User:
     """Create a linked client. A repeat with the same credentials returns the same client."""
+    password_hash = hash_password(password)
     invitation = get_invitation(code, lock=True)
-    if invitation.redeemed_by:
+    if client_id := invitation.redeemed_by:
         client = accounts.authenticate_user(email, password)
-        if client and client.id == invitation.redeemed_by:
-            return client
+        if client is None or client.id != client_id:
+            raise ApiError(ErrorCode.INVITATION_USED)
+        return client
     check_pending(invitation)
-    client = accounts.create_client(email, password)
+    client = accounts.create_client(email, password_hash=password_hash)
     set_current_user(client.id)
     link_client(invitation, client.id)
     return client

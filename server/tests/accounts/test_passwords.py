@@ -1,9 +1,11 @@
 import unicodedata
 from datetime import UTC, datetime, timedelta
 from functools import partial
+from unittest.mock import Mock
 
 import pytest
 
+from entretempo.accounts import passwords, service
 from tests.support.api import ApiClient, get_error, run_concurrently
 from tests.support.database import dump_database, record_statements
 from tests.support.factories import NEW_PASSWORD, PASSWORD, post_login, post_redeem, sign_in
@@ -41,6 +43,8 @@ def reset_code(anonymous, psychologist, mailbox):
         ("12345678", "too_common"),
         ("Senha1234", "too_common"),
         ("mudar123", "too_common"),
+        ("euteamo123", "too_common"),
+        ("1199\n1199\n", "too_common"),
         ("long enough\0", "invalid"),
     ],
 )
@@ -48,6 +52,16 @@ def test_unsuitable_password_is_refused_with_its_reason(anonymous, invitation, p
     response = post_redeem(anonymous, invitation, password=password)
 
     assert response.json["fields"] == {"password": reason}
+
+
+def test_strength_estimate_reads_only_the_start_of_a_password(anonymous, invitation, monkeypatch):
+    estimate_strength = Mock(wraps=passwords.zxcvbn)
+    monkeypatch.setattr(passwords, "zxcvbn", estimate_strength)
+
+    response = post_redeem(anonymous, invitation, password="4@8({[<3691!|70$5+%2" * 3)
+
+    assert response.status_code == 201
+    assert len(estimate_strength.call_args.args[0]) == 16
 
 
 def test_all_72_bytes_of_a_password_count(anonymous, invitation):
@@ -99,8 +113,9 @@ def test_reset_sets_the_password_and_ends_sessions(anonymous, psychologist, rese
     assert post_login(anonymous, psychologist.email, NEW_PASSWORD).status_code == 200
 
 
-def test_pasted_code_may_hold_spaces(anonymous, psychologist, reset_code):
-    pasted = f" {reset_code[:4]} {reset_code[4:]}\n"
+@pytest.mark.parametrize("template", [" {0} {1}\n", "Code: {0}{1}. Type it within 15 minutes."])
+def test_pasted_code_may_hold_other_text(anonymous, psychologist, reset_code, template):
+    pasted = template.format(reset_code[:4], reset_code[4:])
 
     assert confirm_reset(anonymous, psychologist.email, pasted).status_code == 204
 
@@ -133,6 +148,20 @@ def test_code_allows_five_attempts(anonymous, psychologist, reset_code, wrong_co
 def test_new_code_replaces_the_earlier_one(anonymous, psychologist, reset_code, mailbox):
     request_reset(anonymous, psychologist.email)
     mailbox.read_messages()
+
+    assert get_error(confirm_reset(anonymous, psychologist.email, reset_code)) == CODE_INVALID
+
+
+def test_code_fails_if_the_address_changes_during_the_reset(
+    anonymous, psychologist, reset_code, database, monkeypatch
+):
+    set_current_user = service.set_current_user
+
+    def change_address(user_id):
+        database.execute("UPDATE users SET email = 'new@example.com' WHERE id = %s", [user_id])
+        set_current_user(user_id)
+
+    monkeypatch.setattr(service, "set_current_user", change_address)
 
     assert get_error(confirm_reset(anonymous, psychologist.email, reset_code)) == CODE_INVALID
 

@@ -91,3 +91,17 @@ def test_job_marks_only_overdue_pending_invitations_as_expired(
 
     statuses = database.execute("SELECT status FROM invitations ORDER BY created_at").fetchall()
     assert statuses == [("redeemed",), ("expired",), ("pending",)]
+
+
+def test_job_erases_the_alias_of_every_invitation_that_is_not_pending(
+    app, psychologist, client, database
+):
+    pending, revoked, expired = (create_invitation(psychologist, "Ana") for _ in range(3))
+    psychologist.delete(f"/invitations/{revoked['id']}")
+    database.execute("UPDATE invitations SET expires_at = now() WHERE id = %s", [expired["id"]])
+
+    run_task(app, "entretempo.invitations.tasks.expire_invitations")
+
+    rows = database.execute("SELECT id::text FROM invitations WHERE alias IS NOT NULL").fetchall()
+    assert rows == [(pending["id"],)]
+    assert psychologist.get("/clients").json["items"][0]["alias"] == "Client A"
