@@ -39,5 +39,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
     paddingRight: SPACING.xs,
   },
-  email: { flex: 1 },
+  email: { flex: 1, minWidth: 0 },
 });
