@@ -1,6 +1,7 @@
 """Runs gunicorn and the Celery worker as real processes on loopback."""
 
 import os
+import re
 import socket
 import subprocess
 import sys
@@ -57,14 +58,24 @@ class RunningServer:
             session.trust_env = False
             return session.request(method, url, json=json, headers=headers, timeout=TIMEOUT_SECONDS)
 
+    def list_worker_ids(self):
+        """Return the process id of every worker that gunicorn has started, oldest first."""
+        matches = re.findall(r"Booting worker with pid: (\d+)", self.log_path.read_text())
+        return [int(match) for match in matches]
+
 
 @contextmanager
-def run_gunicorn(environment, log_directory):
-    """Serve with the project's gunicorn.conf.py and one worker."""
+def run_gunicorn(environment, log_directory, application="entretempo.wsgi:app", worker_count=1):
+    """Serve with the project's gunicorn.conf.py."""
     log_path = log_directory / "gunicorn.log"
     with socket.create_server(("127.0.0.1", 0)) as listener:
         descriptor = listener.fileno()
-        arguments = ["gunicorn", "entretempo.wsgi:app", "--workers=1", f"--bind=fd://{descriptor}"]
+        arguments = [
+            "gunicorn",
+            application,
+            f"--workers={worker_count}",
+            f"--bind=fd://{descriptor}",
+        ]
         with run_module(arguments, environment, log_path, pass_fds=[descriptor]):
             server = RunningServer(listener.getsockname()[1], log_path)
             # The port is already listening, so this waits until the worker has started.
