@@ -18,7 +18,7 @@ BODIES = {
     ),
     Language.PORTUGUESE: (
         "Seu código do Entretempo é:\n\n{code}\n\n"
-        "Digite-o no aplicativo em até {minutes} minutos e não o compartilhe com ninguém.\n\n"
+        "Digite o código no aplicativo em até {minutes} minutos. Não passe para ninguém.\n\n"
         "Se você não pediu este código, pode ignorar esta mensagem.\n"
     ),
 }

@@ -9,7 +9,7 @@ from tests.support.factories import post_login, publish_consent, put_check_in
 ENGLISH = {"Accept-Language": "en-US"}
 
 
-def publish_version(run_command, version, controller="Clínica Nova"):
+def publish_version(run_command, version, *options, controller="Clínica Nova"):
     return run_command(
         "consent",
         "publish",
@@ -19,6 +19,7 @@ def publish_version(run_command, version, controller="Clínica Nova"):
         controller,
         "--contact",
         "dpo@example.com",
+        *options,
     )
 
 
@@ -35,6 +36,22 @@ def test_text_is_complete_in_the_callers_language(unconsented_client, headers, p
     expected = [*phrases, "Clínica Exemplo", "privacy@example.com", "188"]
     assert [phrase for phrase in expected if phrase not in text] == []
     assert not re.search(r"[{}]", text)
+
+
+@pytest.mark.parametrize(
+    ("headers", "phrase"), [(ENGLISH, "stored without encryption"), ({}, "sem criptografia")]
+)
+def test_text_says_which_data_is_not_encrypted(unconsented_client, headers, phrase):
+    assert phrase in unconsented_client.get("/consents/current", headers=headers).json["text"]
+
+
+def test_text_names_the_data_protection_officer(run_command, unconsented_client):
+    officer = "Rui Lima, rui@example.com"
+    publish_version(run_command, "2", "--officer", officer)
+
+    text = unconsented_client.get("/consents/current", headers=ENGLISH).json["text"]
+
+    assert f"Data protection officer: {officer}" in text
 
 
 def test_nothing_is_recorded_before_acceptance(unconsented_client, database):
