@@ -107,6 +107,15 @@ describeContract((test) => {
     expectError(response, 429, 'rate_limited');
   });
 
+  test('reset requests do not use up the limit on confirmation mail', async ({ api }) => {
+    const psychologist = await api.createPsychologist();
+    for (let requestCount = 0; requestCount < 5; requestCount++) {
+      await api.send(null, 'POST /auth/password-reset', { email: psychologist.email });
+    }
+
+    expectResponse(await api.send(psychologist, 'POST /account/email/code'), 204);
+  });
+
   test('a reset lifts the limit on wrong passwords', async ({ api }) => {
     const { email } = await api.createPsychologist();
     await exhaustPasswordAttempts(api, email);

@@ -40,8 +40,8 @@ function getCodeRecipient(user: UserRow, purpose: Purpose): string | null {
 /** Replaces the code of the account of `email`, and mails it if an address may receive it. */
 export function requestCode(transaction: Transaction, email: string, purpose: Purpose): void {
   const { state, now } = transaction;
-  assertBelowLimit(transaction, email, 'mail');
-  countAttempt(transaction, email, 'mail');
+  assertBelowLimit(transaction, email, `mail:${purpose}`);
+  countAttempt(transaction, email, `mail:${purpose}`);
   const user = findUserByEmail(state, email);
   if (!user) return;
   state.verificationCodes = state.verificationCodes.filter(
@@ -61,7 +61,7 @@ export function consumeCode(
   purpose: Purpose,
 ): UserRow {
   const { state, now } = transaction;
-  assertBelowLimit(transaction, email, 'wrong_code');
+  assertBelowLimit(transaction, email, `wrong_code:${purpose}`);
   const user = findUserByEmail(state, email);
   const row = state.verificationCodes.find(
     (candidate) => candidate.userId === user?.id && candidate.purpose === purpose,
@@ -73,6 +73,6 @@ export function consumeCode(
       return user;
     }
   }
-  countAttempt(transaction, email, 'wrong_code');
+  countAttempt(transaction, email, `wrong_code:${purpose}`);
   throw new ApiError('verification_code_invalid');
 }

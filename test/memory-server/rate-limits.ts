@@ -5,10 +5,14 @@ import { HOUR_MS, MINUTE_MS } from './time';
 
 type Scope = LimitedAttemptRow['scope'];
 
+const GUESS_LIMIT = { maxCount: 10, windowMs: 15 * MINUTE_MS };
+const MAIL_LIMIT = { maxCount: 5, windowMs: HOUR_MS };
 const LIMITS: Record<Scope, { maxCount: number; windowMs: number }> = {
-  wrong_password: { maxCount: 10, windowMs: 15 * MINUTE_MS },
-  wrong_code: { maxCount: 10, windowMs: 15 * MINUTE_MS },
-  mail: { maxCount: 5, windowMs: HOUR_MS },
+  wrong_password: GUESS_LIMIT,
+  'wrong_code:email_confirmation': GUESS_LIMIT,
+  'wrong_code:password_reset': GUESS_LIMIT,
+  'mail:email_confirmation': MAIL_LIMIT,
+  'mail:password_reset': MAIL_LIMIT,
 };
 
 export function assertBelowLimit({ state, now }: Transaction, email: string, scope: Scope): void {

@@ -27,7 +27,7 @@ export interface VerificationCodeRow {
 
 export interface LimitedAttemptRow {
   email: string;
-  scope: 'wrong_password' | 'wrong_code' | 'mail';
+  scope: 'wrong_password' | `${'wrong_code' | 'mail'}:${VerificationCodeRow['purpose']}`;
   expiresAt: number;
 }
 

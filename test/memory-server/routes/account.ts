@@ -56,7 +56,7 @@ export const accountRoutes: Routes = {
     });
     verifyPassword(context, { email: user.email, password }, 403);
     assertEmailAvailable(context.state, email, user.id);
-    assertBelowLimit(context, user.email, 'mail');
+    assertBelowLimit(context, user.email, 'mail:email_confirmation');
     user.pendingEmail = email === user.email ? null : email;
     requestCode(context, user.email, 'email_confirmation');
     return { status: 200, body: serializeAccount(context.state, user) };
