@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { Provider as StoreProvider } from 'react-redux';
 
@@ -18,10 +17,8 @@ export function AppProviders({ adapters, store, children }: AppProvidersProps): 
   return (
     <AdaptersContext value={adapters}>
       <StoreProvider store={store}>
-        <GestureHandlerRootView>
-          <KeyboardProvider>{children}</KeyboardProvider>
-          <AppSwitcherCover />
-        </GestureHandlerRootView>
+        <KeyboardProvider>{children}</KeyboardProvider>
+        <AppSwitcherCover />
       </StoreProvider>
     </AdaptersContext>
   );
