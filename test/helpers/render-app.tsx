@@ -15,10 +15,18 @@ import { createTestAdapters, type TestAdapters } from './test-adapters';
 const openListeners: { close(): Promise<void> }[] = [];
 const renderedStores: AppStore[] = [];
 
+/** React Native's animations end by `Date.now()`, so one begun at a later fake date never would. */
+async function stopAnimations() {
+  const frameSpy = jest.spyOn(globalThis, 'requestAnimationFrame').mockReturnValue(0);
+  await new Promise((resolve) => setTimeout(resolve));
+  frameSpy.mockRestore();
+}
+
 afterEach(async () => {
   jest.useRealTimers();
   // Unmounting starts an eviction timer per cached query, which would keep Jest from exiting.
   await cleanupAsync();
+  await stopAnimations();
   for (const store of renderedStores.splice(0)) {
     store.dispatch(baseApi.util.resetApiState());
     store.dispatch(clientJournalApi.util.resetApiState());
