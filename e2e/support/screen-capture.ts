@@ -6,6 +6,7 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test, type Page } from '@playwright/test';
 
 import { ROOT_DIRECTORY } from '../../dev/launcher/server-commands';
+import { DARK_PALETTE, LIGHT_PALETTE } from '../../src/constants/colors';
 
 const VIEWPORTS = [
   { width: 390, height: 844 },
@@ -28,13 +29,21 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
     await page.setViewportSize(viewport);
     for (const colorScheme of COLOR_SCHEMES) {
       test.setTimeout(test.info().timeout + VARIANT_TIMEOUT_MS);
-      await page.emulateMedia({ colorScheme });
+      await setColorScheme(page, colorScheme);
       await captureVariant(page, `${name}.${viewport.width}.${colorScheme}`);
     }
   }
 
-  await page.emulateMedia({ colorScheme: 'light' });
+  await setColorScheme(page, 'light');
   if (originalViewport) await page.setViewportSize(originalViewport);
+}
+
+/** Waits for the app to repaint, which it does a render after the browser's setting changes. */
+async function setColorScheme(page: Page, colorScheme: 'light' | 'dark'): Promise<void> {
+  await page.emulateMedia({ colorScheme });
+  const { background } = colorScheme === 'dark' ? DARK_PALETTE : LIGHT_PALETTE;
+  const channels = Buffer.from(background.slice(1), 'hex').join(', ');
+  await expect(page.locator('body')).toHaveCSS('background-color', `rgb(${channels})`);
 }
 
 /** The assertions are soft, so that one run saves every image and reports every fault. */

@@ -1,16 +1,15 @@
-import { useRef, useState, type Ref } from 'react';
-import type { LayoutChangeEvent, LayoutRectangle } from 'react-native';
-import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
-import { useReducedMotion } from 'react-native-reanimated';
+import { useRef, useState, type RefObject } from 'react';
+import type { LayoutChangeEvent, LayoutRectangle, ScrollView } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
 
 import { useBottomInset } from './use-bottom-inset';
+import { useReducedMotion } from './use-reduced-motion';
 
 interface ScrollIntoView {
   /** For the `Screen` that scrolls. */
   screenProps: {
-    scrollRef: Ref<KeyboardAwareScrollViewRef>;
+    scrollRef: RefObject<ScrollView | null>;
     onLayout: (event: LayoutChangeEvent) => void;
   };
   /** Shows a direct child of the screen: all of it if it fits, otherwise from its top. */
@@ -18,7 +17,7 @@ interface ScrollIntoView {
 }
 
 export function useScrollIntoView(): ScrollIntoView {
-  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const scrollRef = useRef<ScrollView>(null);
   const [viewportHeight, setViewportHeight] = useState(0);
   const bottomInset = useBottomInset();
   const isMotionReduced = useReducedMotion();

@@ -61,7 +61,7 @@ export default function PasteInvitationScreen(): ReactNode {
         returnKeyType="go"
         submitBehavior="blurAndSubmit"
         onSubmitEditing={() => void openInvitation()}
-        style={styles.input}
+        multilineHeight={120}
       />
       <Button
         variant="secondary"
@@ -81,7 +81,5 @@ export default function PasteInvitationScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  // A long message scrolls inside the field, so that its error stays in view.
-  input: { minHeight: 120, maxHeight: 180 },
   pasteButton: { marginBottom: 'auto' },
 });

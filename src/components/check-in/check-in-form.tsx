@@ -1,8 +1,7 @@
 import { useNavigation, useRouter } from 'expo-router';
 import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { StyleSheet, type ScrollView } from 'react-native';
 
 import { ClientHeader } from '@/components/help/client-header';
 import { SharingNote } from '@/components/journal/sharing-note';
@@ -47,7 +46,7 @@ function useCloseAfterSave(isSaved: boolean): void {
 export function CheckInForm({ tappedEmotion }: { tappedEmotion: Emotion | null }): ReactNode {
   const { t } = useTranslation();
   const formatDate = useDateFormat();
-  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const scrollRef = useRef<ScrollView>(null);
   const { form, fields, today, restoredDraftDay, isSaved, ...state } =
     useCheckInForm(tappedEmotion);
   const date = formatDate(today, 'dayMonth');

@@ -1,12 +1,12 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { Animated, StyleSheet, View, useWindowDimensions } from 'react-native';
 
 import { Logo } from '@/components/brand/logo';
 import { EmotionGlyph } from '@/components/emotion/emotion-glyph';
 import { Heading, Text } from '@/components/ui/text';
-import { DURATION_MS, RADIUS, SPACING } from '@/constants/theme';
+import { RADIUS, SPACING } from '@/constants/theme';
+import { useAnimatedTarget } from '@/hooks/use-animation';
 import { useDateFormat } from '@/hooks/use-date-format';
 import { useTheme } from '@/hooks/use-theme';
 import type { Emotion } from '@/types/api';
@@ -73,15 +73,10 @@ interface ScaledGlyphProps {
 
 function ScaledGlyph({ emotion, intensity, size }: ScaledGlyphProps): ReactNode {
   const targetScale = intensity === null ? 1 : 0.79 + intensity * 0.07;
-  const scale = useSharedValue(INITIAL_SCALE);
-  const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
-
-  useEffect(() => {
-    scale.set(withTiming(targetScale, { duration: DURATION_MS.transition }));
-  }, [scale, targetScale]);
+  const scale = useAnimatedTarget(targetScale, INITIAL_SCALE);
 
   return (
-    <Animated.View style={scaleStyle}>
+    <Animated.View style={{ transform: [{ scale }] }}>
       <EmotionGlyph emotion={emotion} size={size} />
     </Animated.View>
   );

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { Animated, StyleSheet, View, useWindowDimensions } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { DURATION_MS, MAX_FONT_SCALE, RADIUS, SPACING } from '@/constants/theme';
+import { MAX_FONT_SCALE, RADIUS, SPACING } from '@/constants/theme';
 import { EMOTIONS } from '@/domain/emotions';
+import { useAnimatedTarget } from '@/hooks/use-animation';
 import { useTheme } from '@/hooks/use-theme';
 import { playSelectionHaptic } from '@/services/haptics';
 import type { Emotion } from '@/types/api';
@@ -77,9 +77,7 @@ function EmotionChip({ emotion, role, isSelected, onPress }: EmotionChipProps): 
   const { t } = useTranslation();
   const theme = useTheme();
   const name = t(`emotions.names.${emotion}`);
-  const glyphStyle = useAnimatedStyle(() => ({
-    transform: [{ scale: withTiming(isSelected ? 1.1 : 1, { duration: DURATION_MS.transition }) }],
-  }));
+  const scale = useAnimatedTarget(isSelected ? 1.1 : 1);
 
   return (
     <Touchable
@@ -97,7 +95,7 @@ function EmotionChip({ emotion, role, isSelected, onPress }: EmotionChipProps): 
           ]}
         />
       )}
-      <Animated.View style={glyphStyle}>
+      <Animated.View style={{ transform: [{ scale }] }}>
         <EmotionGlyph emotion={emotion} size={role === 'button' ? 50 : 42} />
       </Animated.View>
       <Text variant="captionBold" centered style={styles.name}>

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { FIXED_COLORS } from '@/constants/colors';
-import { DURATION_MS, RADIUS } from '@/constants/theme';
+import { RADIUS } from '@/constants/theme';
 import { INTENSITIES } from '@/domain/emotions';
 import { useTheme } from '@/hooks/use-theme';
 
@@ -20,9 +19,6 @@ export function IntensityTrack({
 }): ReactNode {
   const theme = useTheme();
   const percentage = (((value ?? 1) - 1) / (INTENSITIES.length - 1)) * 100;
-  const fillStyle = useAnimatedStyle(() => ({
-    width: withTiming(`${percentage}%` as const, { duration: DURATION_MS.press }),
-  }));
 
   return (
     <View style={[styles.track, { backgroundColor: theme.border }]}>
@@ -30,9 +26,9 @@ export function IntensityTrack({
         <View key={intensity} style={[styles.stop, { backgroundColor: theme.inputBorder }]} />
       ))}
       {value !== null && (
-        <Animated.View style={[styles.fill, { backgroundColor: color }, fillStyle]}>
+        <View style={[styles.fill, { backgroundColor: color, width: `${percentage}%` }]}>
           <View style={[styles.thumb, { borderColor: color }]} />
-        </Animated.View>
+        </View>
       )}
     </View>
   );

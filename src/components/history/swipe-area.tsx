@@ -1,8 +1,7 @@
 import { useMemo, type ReactNode } from 'react';
-import { PanResponder, StyleSheet } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { Animated, PanResponder, StyleSheet } from 'react-native';
 
-import { DURATION_MS } from '@/constants/theme';
+import { useAnimation } from '@/hooks/use-animation';
 
 const ACTIVATION_DISTANCE = 12;
 const SWIPE_DISTANCE = 48;
@@ -18,30 +17,29 @@ interface SwipeAreaProps {
 
 /** Pages on a horizontal swipe, and leaves taps and vertical scrolling to the views around it. */
 export function SwipeArea({ onSwipe, canSwipeLeft, children }: SwipeAreaProps): ReactNode {
-  const offset = useSharedValue(0);
-  const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+  const [translateX, animateTo] = useAnimation(0);
 
   const { panHandlers } = useMemo(() => {
-    const resetOffset = (): void => offset.set(withTiming(0, { duration: DURATION_MS.transition }));
+    const resetOffset = (): void => animateTo(0);
     return PanResponder.create({
       onMoveShouldSetPanResponderCapture: (_event, { dx, dy }) =>
         Math.abs(dx) > ACTIVATION_DISTANCE && Math.abs(dx) > 2 * Math.abs(dy),
       onPanResponderTerminationRequest: () => false,
-      onPanResponderMove: (_event, { dx }) => offset.set(dx * DRAG_RATIO),
+      onPanResponderMove: (_event, { dx }) => translateX.setValue(dx * DRAG_RATIO),
       onPanResponderTerminate: resetOffset,
       onPanResponderRelease(_event, { dx }) {
         if (dx >= SWIPE_DISTANCE || (dx <= -SWIPE_DISTANCE && canSwipeLeft)) {
           onSwipe(-Math.sign(dx));
           // The new page enters from the opposite side.
-          offset.set(-dx * DRAG_RATIO);
+          translateX.setValue(-dx * DRAG_RATIO);
         }
         resetOffset();
       },
     });
-  }, [offset, onSwipe, canSwipeLeft]);
+  }, [translateX, animateTo, onSwipe, canSwipeLeft]);
 
   return (
-    <Animated.View style={[styles.area, dragStyle]} {...panHandlers}>
+    <Animated.View style={[styles.area, { transform: [{ translateX }] }]} {...panHandlers}>
       {children}
     </Animated.View>
   );

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { Provider as StoreProvider } from 'react-redux';
 
 import { AppSwitcherCover } from '@/components/app-switcher-cover';
 import { AdaptersContext } from '@/hooks/use-adapters';
+import { ReducedMotionContext, useReducedMotionSetting } from '@/hooks/use-reduced-motion';
 import type { Adapters } from '@/services/adapters';
 import type { AppStore } from '@/store/create-store';
 
@@ -14,10 +14,11 @@ interface AppProvidersProps {
 }
 
 export function AppProviders({ adapters, store, children }: AppProvidersProps): ReactNode {
+  const isMotionReduced = useReducedMotionSetting();
   return (
     <AdaptersContext value={adapters}>
       <StoreProvider store={store}>
-        <KeyboardProvider>{children}</KeyboardProvider>
+        <ReducedMotionContext value={isMotionReduced}>{children}</ReducedMotionContext>
         <AppSwitcherCover />
       </StoreProvider>
     </AdaptersContext>

@@ -1,15 +1,12 @@
-import { useState, type ReactNode, type Ref } from 'react';
-import { StyleSheet, View, type ScrollViewProps } from 'react-native';
-import {
-  KeyboardAwareScrollView,
-  KeyboardStickyView,
-  type KeyboardAwareScrollViewRef,
-} from 'react-native-keyboard-controller';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
 import { useTheme } from '@/hooks/use-theme';
+
+import { FormScrollView, type FormScrollViewProps } from './form-scroll-view';
 
 interface ScreenFrameProps {
   /** A `ScreenHeader`. It never scrolls away, so the help button stays in reach. */
@@ -17,45 +14,42 @@ interface ScreenFrameProps {
   children: ReactNode;
 }
 
-/** The page and its header, for a screen that brings its own list. */
+/** The page and its header, for a screen that brings its own list. It ends above the keyboard. */
 export function ScreenFrame({ header, children }: ScreenFrameProps): ReactNode {
   const theme = useTheme();
   const insets = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
   const paddingTop = Math.max(insets.top, SPACING.md);
   return (
-    <View style={[styles.fill, { backgroundColor: theme.background, paddingTop }]}>
+    // Padding on Android too: an edge-to-edge window does not resize for the keyboard.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottomInset}
+      style={[styles.fill, { backgroundColor: theme.background, paddingTop }]}
+    >
       {header}
       {children}
-    </View>
+    </KeyboardAvoidingView>
   );
 }
 
-interface ScreenProps extends ScreenFrameProps, Omit<ScrollViewProps, 'children'> {
+interface ScreenProps extends ScreenFrameProps, Omit<FormScrollViewProps, 'children'> {
   /** The screen's buttons. They stay above the keyboard. */
   footer?: ReactNode;
-  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
 }
 
-/** A scrolling page that keeps the caret visible above the keyboard and the footer. */
+/** A scrolling page that keeps the focused field between the header and the footer. */
 export function Screen({
   header,
   footer,
   children,
-  scrollRef,
   contentContainerStyle,
   ...scrollProps
 }: ScreenProps): ReactNode {
-  const theme = useTheme();
   const bottomInset = useBottomInset();
-  const [footerHeight, setFooterHeight] = useState(0);
-
   return (
     <ScreenFrame header={header}>
-      <KeyboardAwareScrollView
-        ref={scrollRef}
-        tabIndex={0}
-        bottomOffset={footerHeight + SPACING.md}
-        keyboardShouldPersistTaps="handled"
+      <FormScrollView
         style={styles.fill}
         contentContainerStyle={[
           screenStyles.content,
@@ -65,19 +59,9 @@ export function Screen({
         {...scrollProps}
       >
         {children}
-      </KeyboardAwareScrollView>
+      </FormScrollView>
       {footer ? (
-        <KeyboardStickyView
-          offset={{ opened: bottomInset }}
-          style={{ backgroundColor: theme.background, paddingBottom: bottomInset }}
-        >
-          <View
-            style={styles.footer}
-            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-          >
-            {footer}
-          </View>
-        </KeyboardStickyView>
+        <View style={[styles.footer, { paddingBottom: SPACING.lg + bottomInset }]}>{footer}</View>
       ) : null}
     </ScreenFrame>
   );
@@ -96,10 +80,5 @@ export const screenStyles = StyleSheet.create({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  footer: {
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.screen,
-    paddingTop: SPACING.sm,
-    paddingBottom: SPACING.lg,
-  },
+  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.screen, paddingTop: SPACING.sm },
 });

@@ -1,9 +1,9 @@
-import { useEffect, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import type { ReactNode } from 'react';
+import { Animated, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { DURATION_MS, RADIUS, SPACING } from '@/constants/theme';
+import { RADIUS, SPACING } from '@/constants/theme';
+import { useAnimatedTarget } from '@/hooks/use-animation';
 import { useTheme } from '@/hooks/use-theme';
 
 import { Overlay } from './overlay';
@@ -24,16 +24,13 @@ export function Sheet({ title, onClose, children, footer }: SheetProps): ReactNo
   const theme = useTheme();
   const insets = useSafeAreaInsets();
   const paddingBottom = insets.bottom + SPACING.lg;
-  const translateY = useSharedValue(SLIDE_DISTANCE);
-  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: translateY.get() }] }));
-
-  useEffect(() => {
-    translateY.set(withTiming(0, { duration: DURATION_MS.transition }));
-  }, [translateY]);
+  const translateY = useAnimatedTarget(0, SLIDE_DISTANCE);
 
   return (
     <Overlay label={title} position="flex-end" onClose={onClose}>
-      <Animated.View style={[styles.panel, { backgroundColor: theme.background }, slideStyle]}>
+      <Animated.View
+        style={[styles.panel, { backgroundColor: theme.background, transform: [{ translateY }] }]}
+      >
         <ScrollView
           bounces={false}
           keyboardShouldPersistTaps="handled"

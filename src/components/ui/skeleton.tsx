@@ -1,20 +1,16 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  Animated,
   StyleSheet,
   View,
   type DimensionValue,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
 
 import { SPACING } from '@/constants/theme';
+import { useReducedMotion } from '@/hooks/use-reduced-motion';
 import { useTheme } from '@/hooks/use-theme';
 
 const PULSE_DURATION_MS = 900;
@@ -27,19 +23,29 @@ interface SkeletonProps {
 /** Pulses the `SkeletonBlock`s inside it and tells screen readers that content is loading. */
 export function Skeleton({ children, style }: SkeletonProps): ReactNode {
   const { t } = useTranslation();
-  const opacity = useSharedValue(1);
-  const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  const isMotionReduced = useReducedMotion();
+  const [opacity] = useState(() => new Animated.Value(1));
 
   useEffect(() => {
-    opacity.set(withRepeat(withTiming(0.55, { duration: PULSE_DURATION_MS }), -1, true));
-  }, [opacity]);
+    if (isMotionReduced) return;
+    const fadeTo = (toValue: number): Animated.CompositeAnimation =>
+      Animated.timing(opacity, {
+        toValue,
+        duration: PULSE_DURATION_MS,
+        useNativeDriver: true,
+        isInteraction: false,
+      });
+    const pulse = Animated.loop(Animated.sequence([fadeTo(0.55), fadeTo(1)]));
+    pulse.start();
+    return () => pulse.stop();
+  }, [opacity, isMotionReduced]);
 
   return (
     <Animated.View
       accessible
       role="progressbar"
       aria-label={t('common.loading')}
-      style={[styles.skeleton, style, pulseStyle]}
+      style={[styles.skeleton, style, { opacity }]}
     >
       {children}
     </Animated.View>

@@ -3,6 +3,7 @@ import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { MAX_FONT_SCALE, RADIUS, SIZES, SPACING, TYPOGRAPHY } from '@/constants/theme';
 import { countCodePoints } from '@/domain/text';
+import { useKeyboardField } from '@/hooks/use-keyboard-field';
 import { useTheme } from '@/hooks/use-theme';
 
 import { FieldError } from './field-error';
@@ -18,6 +19,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'maxLength'> {
   hint?: string;
   /** Shows a counter of code points against this limit. */
   characterLimit?: number;
+  /** The height of an empty `multiline` field, where the keyboard leaves room for it. */
+  multilineHeight?: number;
   icon?: IconName;
   /** A control at the end of the field, such as a clear button. */
   trailing?: ReactNode;
@@ -32,6 +35,7 @@ export function TextField({
   characterLimit,
   icon,
   trailing,
+  multilineHeight = 84,
   style,
   onFocus,
   onBlur,
@@ -39,13 +43,14 @@ export function TextField({
 }: TextFieldProps): ReactNode {
   const theme = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const { fieldRef, onLayout, maxInputHeight } = useKeyboardField(isFocused);
   const focusColor = isFocused ? theme.primary : theme.inputBorder;
   const counter = characterLimit !== undefined && (
     <CharacterCounter text={props.value ?? ''} limit={characterLimit} />
   );
 
   return (
-    <View style={styles.field}>
+    <View ref={fieldRef} onLayout={onLayout} style={styles.field}>
       {!isLabelHidden && (
         <View style={styles.captionRow}>
           <Text variant="smallBold" style={styles.caption}>
@@ -72,7 +77,18 @@ export function TextField({
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={theme.textSecondary}
           cursorColor={theme.primary}
-          style={[styles.input, props.multiline && styles.multiline, { color: theme.text }, style]}
+          style={[
+            styles.input,
+            props.multiline && [
+              styles.multiline,
+              {
+                minHeight: Math.min(multilineHeight, maxInputHeight ?? multilineHeight),
+                maxHeight: maxInputHeight,
+              },
+            ],
+            { color: theme.text },
+            style,
+          ]}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);
@@ -132,5 +148,5 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: 84, lineHeight: TYPOGRAPHY.body.lineHeight, textAlignVertical: 'top' },
+  multiline: { lineHeight: TYPOGRAPHY.body.lineHeight, textAlignVertical: 'top' },
 });

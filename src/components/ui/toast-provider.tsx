@@ -1,9 +1,9 @@
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import Animated, { FadeInDown } from 'react-native-reanimated';
+import { AccessibilityInfo, Animated, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { DURATION_MS, FLOATING_SHADOW, RADIUS, SPACING } from '@/constants/theme';
+import { FLOATING_SHADOW, RADIUS, SPACING } from '@/constants/theme';
+import { useAnimatedTarget } from '@/hooks/use-animation';
 import { useIsConcealed } from '@/hooks/use-is-concealed';
 import { useTheme } from '@/hooks/use-theme';
 import { ToastContext } from '@/hooks/use-toast';
@@ -16,8 +16,6 @@ const VISIBLE_DURATION_MS = 3000;
 const BOTTOM_OFFSET = 140;
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
-  const theme = useTheme();
-  const insets = useSafeAreaInsets();
   // An object, so that showing the same message again restarts the timer.
   const [toast, setToast] = useState<{ message: string } | null>(null);
 
@@ -34,21 +32,24 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
   return (
     <ToastContext value={showToast}>
       {children}
-      {toast && (
-        <View style={[styles.layer, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
-          <Animated.View
-            role="status"
-            entering={FadeInDown.duration(DURATION_MS.transition)}
-            style={[styles.toast, { backgroundColor: theme.text }]}
-          >
-            <Icon name="checkmark-circle" size={18} color="background" />
-            <Text variant="smallBold" color="background" style={styles.message}>
-              {toast.message}
-            </Text>
-          </Animated.View>
-        </View>
-      )}
+      {toast && <Toast message={toast.message} />}
     </ToastContext>
+  );
+}
+
+function Toast({ message }: { message: string }): ReactNode {
+  const theme = useTheme();
+  const insets = useSafeAreaInsets();
+  const opacity = useAnimatedTarget(1, 0);
+  return (
+    <View style={[styles.layer, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+      <Animated.View role="status" style={[styles.toast, { backgroundColor: theme.text, opacity }]}>
+        <Icon name="checkmark-circle" size={18} color="background" />
+        <Text variant="smallBold" color="background" style={styles.message}>
+          {message}
+        </Text>
+      </Animated.View>
+    </View>
   );
 }
 

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { Animated, StyleSheet, View } from 'react-native';
 
 import { FIXED_COLORS } from '@/constants/colors';
-import { DURATION_MS, RADIUS } from '@/constants/theme';
+import { RADIUS } from '@/constants/theme';
+import { useAnimatedTarget } from '@/hooks/use-animation';
 import { useTheme } from '@/hooks/use-theme';
 
 const THUMB_TRAVEL = 20;
@@ -11,18 +11,14 @@ const THUMB_TRAVEL = 20;
 /** The picture of a switch. The row around it takes the press. */
 export function Toggle({ isOn }: { isOn: boolean }): ReactNode {
   const theme = useTheme();
-  const thumbStyle = useAnimatedStyle(() => ({
-    transform: [
-      { translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: DURATION_MS.press }) },
-    ],
-  }));
+  const translateX = useAnimatedTarget(isOn ? THUMB_TRAVEL : 0);
   return (
     <View style={[styles.track, { backgroundColor: isOn ? theme.primary : theme.inputBorder }]}>
       <Animated.View
         style={[
           styles.thumb,
           { backgroundColor: isOn ? theme.onPrimary : FIXED_COLORS.white },
-          thumbStyle,
+          { transform: [{ translateX }] },
         ]}
       />
     </View>

@@ -1,14 +1,15 @@
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import {
+  Animated,
   Pressable,
   type PressableProps,
   type Role,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { DURATION_MS } from '@/constants/theme';
+import { useAnimation } from '@/hooks/use-animation';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
@@ -19,15 +20,16 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'onPressIn' | 'o
 
 /** The base of every control: it requires a role and shows that it is pressed. */
 export function Touchable({ style, ...props }: TouchableProps): ReactNode {
-  const pressProgress = useSharedValue(0);
-  const pressStyle = useAnimatedStyle(() => ({
-    opacity: 1 - pressProgress.get() * 0.25,
-    transform: [{ scale: 1 - pressProgress.get() * 0.02 }],
-  }));
-
-  function animatePress(target: number): void {
-    pressProgress.set(withTiming(target, { duration: DURATION_MS.press }));
-  }
+  const [pressProgress, animatePress] = useAnimation(0, DURATION_MS.press);
+  const pressStyle = useMemo(
+    () => ({
+      opacity: pressProgress.interpolate({ inputRange: [0, 1], outputRange: [1, 0.75] }),
+      transform: [
+        { scale: pressProgress.interpolate({ inputRange: [0, 1], outputRange: [1, 0.98] }) },
+      ],
+    }),
+    [pressProgress],
+  );
 
   return (
     <AnimatedPressable

@@ -56,7 +56,7 @@ export function TextAnswer({ wizard, name, status }: TextAnswerProps): ReactNode
           scrollEnabled={false}
           autoFocus={wasKeyboardOpen}
           autoComplete="off"
-          style={{ minHeight: height * HEIGHT_RATIO }}
+          multilineHeight={height * HEIGHT_RATIO}
         />
       </ErrorAnchor>
       <Notice icon="bulb-outline" message={t(`thoughts.steps.${name}.hint`)} />

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useLayoutEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import type { ScrollView } from 'react-native';
 
 import { ClientHeader } from '@/components/help/client-header';
 import { LeaveDialog } from '@/components/ui/leave-dialog';
@@ -39,7 +39,7 @@ export function WizardScreen({
 }: WizardScreenProps): ReactNode {
   const { t } = useTranslation();
   const showToast = useToast();
-  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const scrollRef = useRef<ScrollView>(null);
   const viewportHeight = useRef(0);
   const { step, saveStatus } = wizard;
   const isSaved = saveStatus === 'saved';
