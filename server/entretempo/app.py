@@ -4,7 +4,9 @@ from typing import Any
 
 from apiflask import APIFlask
 from flask import Response
+from flask.json.provider import DefaultJSONProvider
 from flask.typing import ResponseReturnValue
+from pydantic_core import to_json
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from entretempo import health, key_rotation
@@ -30,6 +32,12 @@ from entretempo.rate_limits import init_rate_limits
 from entretempo.settings import Settings, load_settings
 
 MAX_BODY_BYTES = 256 * 1024
+
+
+class PydanticJsonProvider(DefaultJSONProvider):
+    def response(self, body: object) -> Response:  # type: ignore[override]
+        """Encode with Pydantic, which is faster than the standard library."""
+        return Response(to_json(body), mimetype=self.mimetype)
 
 
 class Api(APIFlask):
@@ -74,6 +82,7 @@ def create_app(settings: Settings | None = None) -> Api:
     settings = settings or load_settings()
     app = create_api()
     app.extensions["settings"] = settings
+    app.json = PydanticJsonProvider(app)
     app.config["MAX_CONTENT_LENGTH"] = MAX_BODY_BYTES
     app.after_request(add_security_headers)
 

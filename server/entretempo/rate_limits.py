@@ -50,6 +50,12 @@ def get_account_key(email: str) -> str:
 limiter = Limiter(get_address_key, in_memory_fallback_enabled=True, swallow_errors=True)
 
 
+@limiter.request_filter
+def is_journal_request() -> bool:
+    """The journal has no limits. Without this, its requests would wait to probe a hung Redis."""
+    return request.blueprint == "journal"
+
+
 def init_rate_limits(app: Flask, settings: Settings) -> None:
     app.config["RATELIMIT_STORAGE_URI"] = settings.redis_url
     app.config["RATELIMIT_STORAGE_OPTIONS"] = {

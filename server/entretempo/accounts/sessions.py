@@ -4,7 +4,7 @@ from collections import defaultdict
 from collections.abc import Collection
 from dataclasses import dataclass
 from datetime import datetime, timedelta
-from functools import cache
+from functools import cache, lru_cache
 from uuid import UUID, uuid4
 
 import jwt
@@ -22,7 +22,11 @@ SESSION_LIFETIMES = {Role.CLIENT: timedelta(days=30), Role.PSYCHOLOGIST: timedel
 TOKEN_ALGORITHM = "HS256"  # noqa: S105
 
 # One round trip checks the session, sets the user for row-level security and reads the rest.
-AUTHENTICATE_SESSION = sa.text("SELECT * FROM authenticate_session(:session_id, :user_id, :now)")
+AUTHENTICATE_SESSION = sa.select(
+    sa.func.authenticate_session(*map(sa.bindparam, ["session_id", "user_id", "now"])).table_valued(
+        "role", "email", "has_current_consent", "first_consent_at", "linked_psychologist_id"
+    )
+)
 
 
 @dataclass(frozen=True, slots=True)
@@ -47,17 +51,21 @@ def encode_token(user_id: UUID, session_id: UUID) -> str:
     return jwt.encode(claims, load_token_key(get_settings().secret_key), TOKEN_ALGORITHM)
 
 
-def decode_token(token: str) -> tuple[UUID, UUID]:
-    """Return the user id and session id of a correctly signed token."""
+@lru_cache(maxsize=1024)
+def decode_token(token: str, secret_key: SecretStr) -> tuple[UUID, UUID]:
+    """Return the user id and session id of a correctly signed token.
+
+    Only the signature check is cached. Every request still checks the session's row.
+    """
     try:
-        claims = jwt.decode(token, load_token_key(get_settings().secret_key), [TOKEN_ALGORITHM])
+        claims = jwt.decode(token, load_token_key(secret_key), [TOKEN_ALGORITHM])
     except (jwt.InvalidTokenError, UnicodeError):
         raise ApiError(ErrorCode.SESSION_EXPIRED) from None
     return UUID(claims["sub"]), UUID(claims["sid"])
 
 
 def authenticate_token(token: str) -> Caller:
-    user_id, session_id = decode_token(token)
+    user_id, session_id = decode_token(token, get_settings().secret_key)
     parameters = {"session_id": session_id, "user_id": user_id, "now": get_current_time()}
     row = execute(AUTHENTICATE_SESSION, parameters).first()
     if row is None:
