@@ -7,6 +7,7 @@ import { expect, test, type Page } from '@playwright/test';
 
 import { ROOT_DIRECTORY } from '../../dev/launcher/server-commands';
 import { DARK_PALETTE, LIGHT_PALETTE } from '../../src/constants/colors';
+import { SIZES } from '../../src/constants/theme';
 
 const VIEWPORTS = [
   { width: 390, height: 844 },
@@ -54,6 +55,8 @@ async function captureVariant(page: Page, name: string): Promise<void> {
 
   expect.soft(await findAxeViolations(page), `axe violations in ${name}`).toEqual([]);
   expect.soft(await page.evaluate(findOverflow), `Horizontal overflow in ${name}`).toEqual([]);
+  const smallTargets = await page.evaluate(findSmallTargets, SIZES.touchTarget);
+  expect.soft(smallTargets, `Undersized touch targets in ${name}`).toEqual([]);
 }
 
 /** Repeats until two images match. An endless animation, such as a spinner, never does. */
@@ -105,4 +108,20 @@ function findOverflow(): string[] {
       (element) =>
         (element.ariaLabel ?? element.textContent).slice(0, 80) || element.outerHTML.slice(0, 200),
     );
+}
+
+/** Runs in the page. A calendar cell is exempt, because it is a seventh of the grid wide. */
+function findSmallTargets(minSize: number): string[] {
+  const roles = ['button', 'checkbox', 'link', 'radio', 'slider', 'switch', 'tab'];
+  const selector = ['a', 'button', 'input', 'textarea', ...roles.map((role) => `[role=${role}]`)];
+  return (
+    [...document.body.querySelectorAll<HTMLElement>(selector.join())]
+      .filter((element) => element.checkVisibility() && element.dataset.testid !== 'calendar-cell')
+      // The offset sizes ignore transforms, such as the scale of a pressed control.
+      .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < minSize)
+      .map(
+        ({ ariaLabel, textContent, offsetWidth, offsetHeight }) =>
+          `${(ariaLabel ?? textContent).slice(0, 80)}: ${offsetWidth}x${offsetHeight}`,
+      )
+  );
 }

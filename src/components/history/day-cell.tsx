@@ -58,6 +58,7 @@ export const DayCell = memo(function DayCell({
 
   return (
     <Touchable
+      testID="calendar-cell"
       role="button"
       aria-label={label.filter(Boolean).join('. ')}
       aria-expanded={isSelected}
