@@ -55,8 +55,11 @@ export function refreshRecentEntries(): AppThunk {
   return async (dispatch, getState) => {
     const months = RECENT_MONTH_OFFSETS.map((offset) => addMonths(getMonth(getToday()), offset));
     await Promise.all(months.map((month) => dispatch(loadMonth(month))));
+    const { requests, thoughtList, thoughtLogs } = getState().journal;
+    // Another attempt would fail too, and swap an open list's error message for a skeleton meanwhile.
+    const statuses = months.map((month) => requests[getMonthRequestKey(month)]);
+    if (statuses.includes('offline') || statuses.includes('failed')) return;
     // Only the list can tell that there are no older logs, or supply a first page of them.
-    const { thoughtList, thoughtLogs } = getState().journal;
     if (!thoughtList.isComplete && Object.keys(thoughtLogs).length < DEFAULT_PAGE_SIZE) {
       await dispatch(loadThoughtList(DEFAULT_PAGE_SIZE));
     }
