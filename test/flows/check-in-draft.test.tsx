@@ -1,7 +1,8 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { selectCheckInDraft } from '@/store/check-in-draft';
 import { acceptConsent } from '@/store/session';
+import { performAction } from '@test/helpers/app-idle';
 import {
   completeCheckIn,
   fillCheckIn,
@@ -54,7 +55,7 @@ it('brings the note back after a new consent version is accepted', async () => {
   server.publishConsent('2');
   await setAppState('active');
   await waitFor(() => expect(app.getPathname()).toBe('/consent'));
-  await act(() => app.store.dispatch(acceptConsent('2')));
+  await performAction(() => app.store.dispatch(acceptConsent('2')));
   await pressButton(/Continue your check-in/);
 
   expect(await findNoteField()).toHaveDisplayValue(NOTE);

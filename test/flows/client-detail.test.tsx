@@ -1,7 +1,8 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { FlatList } from 'react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { Dimensions, FlatList } from 'react-native';
 
 import { addDays } from '@/domain/days';
+import { performAction } from '@test/helpers/app-idle';
 import { withTimeZone } from '@test/helpers/clock';
 import { sendLiveEvent } from '@test/helpers/fake-socket';
 import {
@@ -79,6 +80,46 @@ describe('Summary', () => {
   });
 });
 
+describe('the chart on a small phone', () => {
+  const originalWindow = Dimensions.get('window');
+  afterEach(() => act(() => Dimensions.set({ window: originalWindow })));
+
+  it.each([
+    { fontScale: 1, dayCount: 7, columnCount: 7 },
+    { fontScale: 1, dayCount: 30, columnCount: 15 },
+    { fontScale: 2, dayCount: 7, columnCount: 4 },
+    { fontScale: 2, dayCount: 14, columnCount: 7 },
+    { fontScale: 2, dayCount: 30, columnCount: 6 },
+  ])(
+    'wraps $dayCount days into $columnCount columns at font scale $fontScale',
+    async ({ fontScale, dayCount, columnCount }) => {
+      Dimensions.set({ window: { width: 320, height: 568, scale: 2, fontScale } });
+      const journal = createJournal();
+      journal.server.addCheckIn(journal.client, { emotion: 'anger', intensity: 4 });
+      await openClientDetail(journal);
+
+      fireEvent.press(await screen.findByRole('radio', { name: `${dayCount} days` }));
+
+      const column = await screen.findByLabelText(/21 January: Anger/);
+      expect(column).toHaveStyle({ width: `${100 / columnCount}%` });
+      const labels = within(column).getAllByText(/./);
+      expect(labels.map(({ props }) => props.maxFontSizeMultiplier)).toEqual([2, 2]);
+    },
+  );
+});
+
+it.each(['Calendar', 'Entries'])(
+  'keeps the %s tab mounted when it is selected, for a screen reader’s focus',
+  async (name) => {
+    await openClientDetail(createJournal());
+    const tab = await screen.findByRole('tab', { name });
+
+    fireEvent.press(tab);
+
+    expect(Object.is(await screen.findByRole('tab', { name, selected: true }), tab)).toBe(true);
+  },
+);
+
 it('shows the client’s text verbatim in the summary, the entries and a full log', async () => {
   const journal = createJournal();
   journal.server.addCheckIn(journal.client, { note: SPECIAL_TEXT });
@@ -153,7 +194,7 @@ describe('paging', () => {
 
   async function scrollToEnd() {
     await waitFor(() => expect(getListProps().onEndReached).toBeDefined());
-    await act(async () => getListProps().onEndReached());
+    await performAction(() => getListProps().onEndReached());
   }
 
   async function openLongJournal() {

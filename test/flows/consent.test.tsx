@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { SPACING } from '@/constants/theme';
 import { saveCheckIn } from '@/store/outbox';
@@ -10,6 +10,7 @@ import {
   scrollConsent,
   submitSignIn,
 } from '@test/helpers/access-steps';
+import { performAction } from '@test/helpers/app-idle';
 import { findHeading, pressButton, pressDialogButton } from '@test/helpers/interactions';
 import { createSignedInPhone, renderApp } from '@test/helpers/render-app';
 import { createMemoryServer, type MemoryServer, type TestClient } from '@test/memory-server';
@@ -168,7 +169,9 @@ describe('a later version', () => {
     const { store } = await launchApp();
     await findHomeTab('Today');
     server.publishConsent('2');
-    await act(() => store.dispatch(saveCheckIn({ emotion: 'joy', intensity: 2, note: '' })));
+    await performAction(() =>
+      store.dispatch(saveCheckIn({ emotion: 'joy', intensity: 2, note: '' })),
+    );
 
     await pressButton('Decline');
     await screen.findByText(/1 entry is not sent yet/);

@@ -4,6 +4,7 @@ import { addDays } from '@/domain/days';
 import { updatePreferences } from '@/store/preferences';
 import { signOut } from '@/store/session';
 import { openLink } from '@test/helpers/access-steps';
+import { performAction } from '@test/helpers/app-idle';
 import { completeCheckIn, createClientPhone, launchToday } from '@test/helpers/check-in-steps';
 import { setAppState } from '@test/helpers/device-events';
 import { pressButton } from '@test/helpers/interactions';
@@ -95,7 +96,7 @@ describe('PDF', () => {
 
   it('opens no share sheet while the app lock hides the app', async () => {
     const { phone, app } = await launchDownload();
-    await act(() => app.store.dispatch(updatePreferences({ isAppLockEnabled: true })));
+    await performAction(() => app.store.dispatch(updatePreferences({ isAppLockEnabled: true })));
     const finishPrint = await startSlowPrint(phone);
     await setAppState('background');
 
@@ -108,7 +109,7 @@ describe('PDF', () => {
   it('removes a file that is finished after sign-out', async () => {
     const { phone, app } = await launchDownload();
     const finishPrint = await startSlowPrint(phone);
-    await act(() => app.store.dispatch(signOut()));
+    await performAction(() => app.store.dispatch(signOut()));
     phone.exportFiles.deleteTemporaryFiles.mockClear();
 
     await finishPrint();

@@ -1,6 +1,7 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { changePassword, selectToken, signOut } from '@/store/session';
+import { performAction } from '@test/helpers/app-idle';
 import { setAppState, setNetworkState } from '@test/helpers/device-events';
 import {
   emitSocketEvent,
@@ -85,7 +86,7 @@ test('moves the socket to the new session after a password change', async () => 
   const { server, psychologist, store } = await openClientList();
   const passwords = { currentPassword: psychologist.password, newPassword: 'cafe-azul-47' };
 
-  await act(() => store.dispatch(changePassword(passwords)));
+  await performAction(() => store.dispatch(changePassword(passwords)));
 
   const [token] = getOpenSocket().sentTokens;
   expect(token).toBe(selectToken(store.getState()));
@@ -95,7 +96,7 @@ test('moves the socket to the new session after a password change', async () => 
 test('closes the socket at sign-out', async () => {
   const { store } = await openClientList();
 
-  await act(() => store.dispatch(signOut()));
+  await performAction(() => store.dispatch(signOut()));
 
   expect(listOpenSockets()).toHaveLength(0);
 });

@@ -1,11 +1,12 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { getThoughtLogFields } from '@/domain/thought-log';
 import { deleteThoughtLog, saveThoughtLog } from '@/store/outbox';
-import { completeCheckIn, EVENING, launchToday } from '@test/helpers/check-in-steps';
+import { performAction } from '@test/helpers/app-idle';
+import { completeCheckIn, launchToday } from '@test/helpers/check-in-steps';
 import { setAppState } from '@test/helpers/device-events';
 import { pressButton } from '@test/helpers/interactions';
-import { setClock } from '@test/helpers/render-app';
+import { EVENING, setClock } from '@test/helpers/render-app';
 
 async function launchWithRejectedCheckIn() {
   const context = await launchToday();
@@ -113,7 +114,7 @@ describe('a refused change to a thought log', () => {
     const thoughtLog = server.addThoughtLog(client, { situation: 'Original' });
     server.sendAs(client, 'DELETE', `/thoughtlogs/${thoughtLog.id}`);
     const fields = { ...getThoughtLogFields(thoughtLog), situation: 'Edited here' };
-    await act(() => app.store.dispatch(saveThoughtLog({ id: thoughtLog.id, fields })));
+    await performAction(() => app.store.dispatch(saveThoughtLog({ id: thoughtLog.id, fields })));
 
     await pressButton(/1 entry could not be sent/);
     await pressButton('Save as new');
@@ -126,7 +127,7 @@ describe('a refused change to a thought log', () => {
     const { server, client, app } = await launchToday();
     const thoughtLog = server.addThoughtLog(client, {});
     server.faults.respondWithError('access_denied', { method: 'DELETE' });
-    await act(() => app.store.dispatch(deleteThoughtLog(thoughtLog.id)));
+    await performAction(() => app.store.dispatch(deleteThoughtLog(thoughtLog.id)));
     await pressButton(/1 entry could not be sent/);
     await screen.findByText('Deletion of a thought log');
 

@@ -1,5 +1,6 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { performAction } from '@test/helpers/app-idle';
 import {
   completeCheckIn,
   createClientPhone,
@@ -161,7 +162,7 @@ describe('a tap', () => {
     await completeCheckIn({ note: 'before exam' });
     await userEvent.press(screen.getByRole('tab', { name: 'Settings' }));
 
-    act(() => phone.reminderScheduler.simulateTap());
+    await performAction(() => phone.reminderScheduler.simulateTap());
 
     expect(await findNoteField()).toHaveDisplayValue('before exam');
     expect(screen.getByRole('radio', { name: 'Strong, 4 of 5' })).toBeChecked();
@@ -174,7 +175,7 @@ describe('a tap', () => {
     await completeCheckIn({ note: 'before exam' });
     setClock('2027-01-22T00:10:00-03:00');
 
-    act(() => phone.reminderScheduler.simulateTap());
+    await performAction(() => phone.reminderScheduler.simulateTap());
 
     expect(await findNoteField()).toHaveDisplayValue('');
     expect(screen.getByText('Friday, 22 January')).toBeOnTheScreen();
@@ -186,7 +187,7 @@ describe('a tap', () => {
     await setAppState('active');
     await waitFor(() => expect(app.getPathname()).toBe('/consent'));
 
-    act(() => phone.reminderScheduler.simulateTap());
+    await performAction(() => phone.reminderScheduler.simulateTap());
 
     expect(app.getPathname()).toBe('/consent');
   });

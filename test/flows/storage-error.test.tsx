@@ -1,7 +1,8 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { saveCheckIn } from '@/store/outbox';
 import { findHomeTab } from '@test/helpers/access-steps';
+import { performAction } from '@test/helpers/app-idle';
 import { findHeading, pressButton } from '@test/helpers/interactions';
 import { createSignedInPhone, renderApp } from '@test/helpers/render-app';
 import { createMemoryServer } from '@test/memory-server';
@@ -13,7 +14,9 @@ async function launchWithFailingSecureStore() {
   const phone = await createSignedInPhone(server, client);
   server.faults.dropRequest({ count: Infinity });
   const { store, unmount } = await renderApp(phone);
-  await act(() => store.dispatch(saveCheckIn({ emotion: 'anger', intensity: 3, note: '' })));
+  await performAction(() =>
+    store.dispatch(saveCheckIn({ emotion: 'anger', intensity: 3, note: '' })),
+  );
   await waitFor(() => expect(server.requests.map(({ url }) => url)).toContain('/checkins/today'));
   unmount();
 

@@ -1,24 +1,16 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import type { ThoughtLogInput } from '@/types/api';
+import { createClientPhone } from '@test/helpers/check-in-steps';
 import { setAppState } from '@test/helpers/device-events';
+import { fillField, pressButton, pressControl } from '@test/helpers/interactions';
 import { renderApp, setClock } from '@test/helpers/render-app';
-import {
-  answerStep,
-  createClientWithPhone,
-  editSituation,
-  enterText,
-  pickDate,
-  pressButton,
-  pressControl,
-  queryProgress,
-} from '@test/helpers/thought-steps';
+import { answerStep, editSituation, pickDate, queryProgress } from '@test/helpers/thought-steps';
 
 const TOKYO_TIME = '2027-03-01T07:15:30.000+09:00';
 
 async function openDetail(fields: Partial<ThoughtLogInput> = {}) {
-  setClock('2027-03-10T12:00:00-03:00');
-  const { server, client, phone } = await createClientWithPhone();
+  const { server, client, phone } = await createClientPhone('2027-03-10T12:00:00-03:00');
   const { id } = server.addThoughtLog(client, { situation: 'Dinner', ...fields });
   const app = await renderApp(phone, { url: '/thoughts' });
   await pressButton(/Dinner/);
@@ -77,10 +69,9 @@ describe('detail', () => {
 
     deleteElsewhere();
 
-    await waitFor(async () => {
-      await setAppState('active');
-      expect(screen.getByText('This thought log is gone')).toBeOnTheScreen();
-    });
+    await setAppState('active');
+
+    expect(screen.getByText('This thought log is gone')).toBeOnTheScreen();
   });
 });
 
@@ -90,7 +81,7 @@ describe('editing', () => {
 
     await pressButton('Edit');
     await pickDate(phone, 'time', '2027-03-01T07:15');
-    await enterText('Situation', 'Breakfast');
+    await fillField('Situation', 'Breakfast');
     await pressButton('Save changes');
 
     await waitForServerLog({ situation: 'Breakfast', occurredAt: TOKYO_TIME });
@@ -119,7 +110,7 @@ describe('editing', () => {
   it('asks before it drops changes', async () => {
     const { waitForServerLog } = await openDetail();
     await pressButton('Edit');
-    await enterText('Situation', 'Lunch');
+    await fillField('Situation', 'Lunch');
 
     await pressButton('Close');
     await pressButton('Keep editing');
@@ -145,7 +136,7 @@ describe('editing', () => {
     await openDetail();
     await pressButton('Edit');
     await answerStep('Situation', 'Lunch');
-    await enterText('Automatic thought', '');
+    await fillField('Automatic thought', '');
     await pressButton('Back');
 
     await pressButton('Save changes');
@@ -169,12 +160,11 @@ describe('editing', () => {
   it('keeps the form when the log is deleted on another phone during the edit', async () => {
     const { app, deleteElsewhere, waitForServerLog } = await openDetail();
     await pressButton('Edit');
-    await enterText('Situation', 'Lunch');
+    await fillField('Situation', 'Lunch');
     deleteElsewhere();
-    await waitFor(async () => {
-      await setAppState('active');
-      expect(app.store.getState().journal.thoughtLogs).toEqual({});
-    });
+    await setAppState('active');
+
+    expect(app.store.getState().journal.thoughtLogs).toEqual({});
 
     await pressButton('Save changes');
     await pressButton('Save as new');

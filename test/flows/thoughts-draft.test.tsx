@@ -1,29 +1,27 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { renderApp, setClock } from '@test/helpers/render-app';
+import { createClientPhone } from '@test/helpers/check-in-steps';
+import { fillField, pressButton } from '@test/helpers/interactions';
+import { renderApp } from '@test/helpers/render-app';
 import {
   advanceToGoFurther,
   answerRequiredSteps,
   answerStep,
-  createClientWithPhone,
   editSituation,
-  enterText,
-  pressButton,
   queryProgress,
 } from '@test/helpers/thought-steps';
 
-async function openWizardFromList() {
-  const context = await createClientWithPhone();
+async function openWizardFromList(timestamp?: string) {
+  const context = await createClientPhone(timestamp);
   const app = await renderApp(context.phone, { url: '/thoughts' });
   await pressButton('Start a thought log');
   return { ...context, app };
 }
 
 it('reopens on step 4 with its text after the process is killed', async () => {
-  setClock('2027-03-10T18:40:00-03:00');
-  const { phone, app } = await openWizardFromList();
+  const { phone, app } = await openWizardFromList('2027-03-10T18:40:00-03:00');
   await answerRequiredSteps();
-  await enterText('Body reactions', 'Tight che');
+  await fillField('Body reactions', 'Tight che');
 
   app.unmount();
   await renderApp(phone, { url: '/thoughts' });
@@ -35,8 +33,8 @@ it('reopens on step 4 with its text after the process is killed', async () => {
 
 it('leaves no draft when the wizard closes with nothing written', async () => {
   await openWizardFromList();
-  await enterText('Situation', 'A');
-  await enterText('Situation', '');
+  await fillField('Situation', 'A');
+  await fillField('Situation', '');
 
   await pressButton('Close');
 
@@ -59,7 +57,7 @@ it('leaves no draft after Save, also after a restart', async () => {
 
 it('discards the draft from the list after a confirmation', async () => {
   await openWizardFromList();
-  await enterText('Situation', 'A meeting');
+  await fillField('Situation', 'A meeting');
   await pressButton('Close');
 
   await pressButton('Discard draft');
@@ -82,11 +80,11 @@ it('offers a fresh start when a new log opens the draft', async () => {
 
 it('warns, and asks before closing, when the draft cannot be written', async () => {
   const { phone } = await openWizardFromList();
-  await enterText('Situation', 'A meeting');
+  await fillField('Situation', 'A meeting');
   await screen.findByText('Draft saved on this phone');
   phone.keyValueStore.injectFailure('write');
 
-  await enterText('Situation', 'A meeting was moved');
+  await fillField('Situation', 'A meeting was moved');
   expect(await screen.findByText(/^The draft could not be saved/)).toBeOnTheScreen();
   expect(screen.queryByText('Draft saved on this phone')).toBeNull();
   await pressButton('Close');
@@ -95,11 +93,11 @@ it('warns, and asks before closing, when the draft cannot be written', async () 
 });
 
 it('keeps the draft while another log is edited', async () => {
-  const { server, client, phone } = await createClientWithPhone();
+  const { server, client, phone } = await createClientPhone();
   server.addThoughtLog(client, { situation: 'Dinner' });
   await renderApp(phone, { url: '/thoughts' });
   await pressButton('New thought log');
-  await enterText('Situation', 'An unfinished one');
+  await fillField('Situation', 'An unfinished one');
   await pressButton('Close');
 
   await pressButton(/Dinner/);

@@ -1,21 +1,19 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler, Dimensions, Platform } from 'react-native';
 
+import { createClientPhone } from '@test/helpers/check-in-steps';
+import { fillField, pressButton, pressControl } from '@test/helpers/interactions';
 import { renderApp, setClock } from '@test/helpers/render-app';
 import {
   advanceToGoFurther,
   answerRequiredSteps,
   answerStep,
-  createClientWithPhone,
-  enterText,
   pickDate,
-  pressButton,
-  pressControl,
   queryProgress,
 } from '@test/helpers/thought-steps';
 
-async function openWizard() {
-  const { server, client, phone } = await createClientWithPhone();
+async function openWizard(timestamp?: string) {
+  const { server, client, phone } = await createClientPhone(timestamp);
   const app = await renderApp(phone, { url: '/thought-log/new' });
   const getServerLogs = () => server.getThoughtLogs(client);
   async function findServerLog() {
@@ -35,7 +33,7 @@ describe('saving', () => {
     await pressButton('Yes, go further');
     await answerStep('Evidence for', 'No reason given');
     await answerStep('Evidence against', 'It happens every week');
-    await enterText('Alternative reading', 'She is busy');
+    await fillField('Alternative reading', 'She is busy');
     await pressControl('switch', 'For the session');
     await pressButton('Save');
 
@@ -99,7 +97,7 @@ describe('going further', () => {
   async function answerNoAfterWritingEvidence() {
     await advanceToGoFurther();
     await pressButton('Yes, go further');
-    await enterText('Evidence for', 'No reason given');
+    await fillField('Evidence for', 'No reason given');
     await pressButton('Back');
     await pressButton('No, save now');
   }
@@ -171,8 +169,7 @@ describe('validation', () => {
 
 describe('when it happened', () => {
   it('files a log of 31 January at 22:30 under January', async () => {
-    setClock('2027-01-31T22:30:00-03:00');
-    const { findServerLog } = await openWizard();
+    const { findServerLog } = await openWizard('2027-01-31T22:30:00-03:00');
 
     await advanceToGoFurther();
     await pressButton('No, save now');
@@ -183,8 +180,7 @@ describe('when it happened', () => {
   });
 
   it('keeps the time that step 1 showed when the save comes after midnight', async () => {
-    setClock('2027-03-10T23:58:00-03:00');
-    const { findServerLog } = await openWizard();
+    const { findServerLog } = await openWizard('2027-03-10T23:58:00-03:00');
     await advanceToGoFurther();
 
     setClock('2027-03-11T00:02:00-03:00');
@@ -194,8 +190,7 @@ describe('when it happened', () => {
   });
 
   it('refuses a time in the future until an earlier day is chosen', async () => {
-    setClock('2027-03-10T08:00:00-03:00');
-    const { phone, findServerLog } = await openWizard();
+    const { phone, findServerLog } = await openWizard('2027-03-10T08:00:00-03:00');
 
     await pickDate(phone, 'time', '2027-03-10T23:15');
     await answerStep('Situation', 'Could not sleep');

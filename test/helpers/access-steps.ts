@@ -1,7 +1,8 @@
 /** Steps that the sign-in, invitation and consent flows share. */
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import type * as Linking from 'expo-linking';
 
+import { performAction } from './app-idle';
 import { fillField, pressButton } from './interactions';
 
 export const CONSENT_VIEWPORT_HEIGHT = 600;
@@ -26,7 +27,7 @@ beforeEach(() => {
 /** The system hands `entretempo:/<path>` to the running app. */
 export async function openLink(path: string) {
   if (urlListeners.size === 0) throw new Error('The app has no listener for the url event');
-  await act(async () =>
+  await performAction(() =>
     urlListeners.forEach((listener) => listener({ url: `entretempo:/${path}` })),
   );
 }

@@ -1,12 +1,10 @@
 /** What a client does on Today and in the check-in form. */
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createMemoryServer } from '@test/memory-server';
 
-import { fillField, pressButton } from './interactions';
-import { createSignedInPhone, renderApp, setClock } from './render-app';
-
-export const EVENING = '2027-01-21T21:04:00-03:00';
+import { fillField, pressButton, pressControl } from './interactions';
+import { createSignedInPhone, EVENING, renderApp, setClock } from './render-app';
 
 /** A consented client, and a phone on which they are signed in. The app is not running yet. */
 export async function createClientPhone(timestamp = EVENING) {
@@ -23,8 +21,8 @@ export async function launchToday(timestamp = EVENING) {
   return { ...context, app };
 }
 
-export async function chooseOption(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('radio', { name }));
+export function chooseOption(name: string | RegExp) {
+  return pressControl('radio', name);
 }
 
 export function findNoteField() {

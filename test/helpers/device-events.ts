@@ -1,13 +1,14 @@
 /** Events that the operating system sends to a rendered app. */
-import { act } from '@testing-library/react-native';
 import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 import { AppState, type AppStateStatus } from 'react-native';
+
+import { performAction } from './app-idle';
 
 /** What the phone reports. To make requests fail as well, use the server's `faults`. */
 export async function setNetworkState(isConnected: boolean) {
   jest.mocked(getNetworkStateAsync).mockResolvedValue({ isConnected });
   const listener = jest.mocked(addNetworkStateListener).mock.lastCall?.[0];
-  await act(async () => listener?.({ isConnected }));
+  await performAction(() => listener?.({ isConnected }));
 }
 
 const appStateListeners = new Set<(status: AppStateStatus) => void>();
@@ -24,5 +25,5 @@ beforeEach(() => {
 
 export async function setAppState(status: AppStateStatus) {
   AppState.currentState = status;
-  await act(async () => [...appStateListeners].forEach((listener) => listener(status)));
+  await performAction(() => [...appStateListeners].forEach((listener) => listener(status)));
 }

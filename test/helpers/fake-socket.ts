@@ -1,9 +1,9 @@
 /** Replaces socket.io-client in Jest. It opens no connection: a test plays the server's part. */
 import { EventEmitter } from 'node:events';
 
-import { act } from '@testing-library/react-native';
-
 import type { LiveEvent } from '@/types/api';
+
+import { performAction } from './app-idle';
 
 interface SocketOptions {
   auth: (sendAuth: (auth: { token: string | null }) => void) => void;
@@ -53,7 +53,7 @@ export function getOpenSocket() {
 }
 
 export async function emitSocketEvent(eventName: string, payload?: unknown) {
-  await act(async () => void getOpenSocket().emit(eventName, payload));
+  await performAction(() => getOpenSocket().emit(eventName, payload));
 }
 
 export function sendLiveEvent(event: LiveEvent) {

@@ -1,17 +1,17 @@
 /** The calendar that both roles share, and the psychologist's view of one client. */
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createMemoryServer } from '@test/memory-server';
 
-import { pressButton } from './interactions';
-import { createSignedInPhone, renderApp, setClock } from './render-app';
+import { pressButton, pressControl } from './interactions';
+import { createSignedInPhone, EVENING, renderApp, setClock } from './render-app';
 
 export const SPECIAL_TEXT = 'Um, "dois"\n<b>três</b> =1+1 coração 💛';
 /** Compares text without collapsing its white space. */
 export const VERBATIM = { normalizer: (text: string) => text };
 
 /** "Client A", linked since November 2026. No app is running yet. */
-export function createJournal(timestamp = '2027-01-21T21:04:00-03:00') {
+export function createJournal(timestamp = EVENING) {
   setClock(timestamp);
   const server = createMemoryServer();
   const client = server.createClient({
@@ -32,8 +32,8 @@ export async function openClientDetail({ server, client }: Journal) {
   return renderApp(phone, { url: `/client/${client.id}` });
 }
 
-export async function pressTab(name: string) {
-  fireEvent.press(await screen.findByRole('tab', { name }));
+export function pressTab(name: string) {
+  return pressControl('tab', name);
 }
 
 export async function showPreviousMonth(monthCount = 1) {

@@ -1,13 +1,25 @@
-/** What a user does on the screen, found by role and label. */
+/** What a user does on the screen, found by role and label. Each step waits for its effects. */
 import { Modal } from 'react-native';
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
+import { waitForAppIdle } from './app-idle';
+
 export async function pressButton(name: string | RegExp) {
   fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+  await waitForAppIdle();
 }
 
 export async function fillField(label: string, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
+  await waitForAppIdle();
+}
+
+export async function pressControl(
+  role: 'checkbox' | 'radio' | 'switch' | 'tab',
+  name: string | RegExp,
+) {
+  fireEvent.press(await screen.findByRole(role, { name }));
+  await waitForAppIdle();
 }
 
 export function findHeading(name: string | RegExp) {
@@ -19,4 +31,5 @@ export async function pressDialogButton(name: string | RegExp) {
   const [innermostModal] = screen.UNSAFE_getAllByType(Modal).reverse();
   const dialog = within(innermostModal);
   fireEvent.press(await dialog.findByRole('button', { name, disabled: false }));
+  await waitForAppIdle();
 }

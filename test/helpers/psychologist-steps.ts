@@ -1,13 +1,13 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
 import { createMemoryServer } from '@test/memory-server';
 
-import { createSignedInPhone, renderApp, setClock } from './render-app';
+import { performAction } from './app-idle';
+import { createSignedInPhone, renderApp } from './render-app';
 
 /** A psychologist whose phone is signed in, on 21 January 2027 at 21:04 in São Paulo. */
 export async function createPractice() {
-  setClock('2027-01-21T21:04:00-03:00');
   const server = createMemoryServer();
   const psychologist = server.createPsychologist();
   const phone = await createSignedInPhone(server, psychologist);
@@ -20,5 +20,5 @@ export function findButton(name: string | RegExp) {
 
 /** Pulls the list of the screen that was mounted last. */
 export async function pullToRefresh() {
-  await act(async () => screen.UNSAFE_getAllByType(RefreshControl).at(-1)?.props.onRefresh());
+  await performAction(() => screen.UNSAFE_getAllByType(RefreshControl).at(-1)?.props.onRefresh());
 }

@@ -1,5 +1,4 @@
 /** Renders the whole app, with its real store and router, against the in-memory server. */
-import { cleanupAsync, waitFor } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 
 import { AppProviders } from '@/components/navigation/app-providers';
@@ -7,26 +6,23 @@ import { initializeTranslations } from '@/locales/i18n';
 import { baseApi } from '@/store/api/base-api';
 import { clientJournalApi } from '@/store/api/client-journal';
 import { createAppStore, type AppStore } from '@/store/create-store';
-import { restoreSession, selectAccessLevel, signIn } from '@/store/session';
+import { restoreSession, signIn } from '@/store/session';
 import { createMemoryServer, listenOnLoopback, type MemoryServer } from '@test/memory-server';
 
+import { trackHeldRequests, waitForAppIdle } from './app-idle';
 import { createTestAdapters, type TestAdapters } from './test-adapters';
+
+export const EVENING = '2027-01-21T21:04:00-03:00';
 
 const openListeners: { close(): Promise<void> }[] = [];
 const renderedStores: AppStore[] = [];
 
-/** React Native's animations end by `Date.now()`, so one begun at a later fake date never would. */
-async function stopAnimations() {
-  const frameSpy = jest.spyOn(globalThis, 'requestAnimationFrame').mockReturnValue(0);
-  await new Promise((resolve) => setTimeout(resolve));
-  frameSpy.mockRestore();
-}
+// No flow depends on the real date. A test that needs another one calls `setClock`.
+beforeEach(() => setClock(EVENING));
 
 afterEach(async () => {
   jest.useRealTimers();
   // Unmounting starts an eviction timer per cached query, which would keep Jest from exiting.
-  await cleanupAsync();
-  await stopAnimations();
   for (const store of renderedStores.splice(0)) {
     store.dispatch(baseApi.util.resetApiState());
     store.dispatch(clientJournalApi.util.resetApiState());
@@ -58,7 +54,7 @@ export function setClock(timestamp: string) {
 
 /** A phone with empty storage that reaches `server` over HTTP until the test ends. */
 export async function createPhone(server: MemoryServer = createMemoryServer()) {
-  const listener = await listenOnLoopback(server);
+  const listener = await listenOnLoopback(trackHeldRequests(server));
   openListeners.push(listener);
   return createTestAdapters(listener.baseUrl);
 }
@@ -72,6 +68,7 @@ export async function createSignedInPhone(
   const store = createAppStore(phone);
   await store.dispatch(restoreSession());
   await store.dispatch(signIn({ email, password }));
+  await waitForAppIdle();
   return phone;
 }
 
@@ -95,6 +92,6 @@ export async function renderApp(phone: TestAdapters, { url = '/' }: LaunchOption
   });
   // renderRouter turns fake timers on, which would stall real HTTP.
   setClock(new Date().toISOString());
-  await waitFor(() => expect(selectAccessLevel(store.getState())).not.toBe('launching'));
+  await waitForAppIdle();
   return Object.assign(app, { store });
 }

@@ -1,40 +1,12 @@
 /** What a client does on the thought log screens. */
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { createMemoryServer } from '@test/memory-server';
-
-import * as interactions from './interactions';
-import { createSignedInPhone } from './render-app';
+import { performAction } from './app-idle';
+import { fillField, pressButton, pressControl } from './interactions';
 import type { TestAdapters } from './test-adapters';
 
-export async function createClientWithPhone() {
-  const server = createMemoryServer();
-  const client = server.createClient();
-  return { server, client, phone: await createSignedInPhone(server, client) };
-}
-
-/** The wizard validates and writes its draft asynchronously after every input. */
-async function flushUpdates() {
-  await act(async () => undefined);
-}
-
-export async function pressButton(name: string | RegExp) {
-  await interactions.pressButton(name);
-  await flushUpdates();
-}
-
-export async function pressControl(role: 'checkbox' | 'radio' | 'switch', name: string) {
-  fireEvent.press(await screen.findByRole(role, { name }));
-  await flushUpdates();
-}
-
-export async function enterText(label: string, text: string) {
-  await interactions.fillField(label, text);
-  await flushUpdates();
-}
-
 export async function answerStep(label: string, text: string) {
-  await enterText(label, text);
+  await fillField(label, text);
   await pressButton('Next');
 }
 
@@ -57,7 +29,7 @@ export async function advanceToGoFurther(situation?: string) {
 /** From the detail screen. */
 export async function editSituation(situation: string) {
   await pressButton('Edit');
-  await enterText('Situation', situation);
+  await fillField('Situation', situation);
   await pressButton('Save changes');
   await screen.findByRole('heading', { name: situation });
 }
@@ -65,7 +37,7 @@ export async function editSituation(situation: string) {
 /** `localTime` is the picker's whole value, in the phone's time zone. */
 export async function pickDate(phone: TestAdapters, part: 'day' | 'time', localTime: string) {
   await pressButton(new RegExp(`^Change the ${part}`));
-  await act(async () => phone.DateTimePicker.mock.lastCall?.[0].onConfirm(new Date(localTime)));
+  await performAction(() => phone.DateTimePicker.mock.lastCall?.[0].onConfirm(new Date(localTime)));
 }
 
 export function queryProgress(step: number, stepCount: number) {
