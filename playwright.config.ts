@@ -68,7 +68,13 @@ export default defineConfig({
       grep: /delete the preview/,
     },
     { name: 'contract', testDir: 'test/contract' },
-    { name: 'e2e', testDir: 'e2e', testIgnore: '**/screens/**', dependencies },
+    {
+      name: 'e2e',
+      testDir: 'e2e',
+      testIgnore: ['**/screens/**', '**/benchmarks/**'],
+      dependencies,
+    },
+    { name: 'benchmarks', testDir: 'e2e/benchmarks', dependencies, timeout: 1_200_000 },
     ...screenshotProjects,
   ],
 });
