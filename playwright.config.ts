@@ -3,8 +3,12 @@ import { delimiter, join } from 'node:path';
 
 import { defineConfig, type Project } from '@playwright/test';
 
-// Tests compute "today" in the same zone as the browser.
 process.env.TZ = 'America/Sao_Paulo';
+// The server runs on the real clock, and midnight during a test would change its "today". So a run
+// that starts after 23:00 uses the next zone to the east, where midnight has passed.
+process.env.E2E_TIME_ZONE ??= new Date().getHours() === 23 ? 'America/Noronha' : process.env.TZ;
+// Tests compute "today" in the same zone as the browser.
+process.env.TZ = process.env.E2E_TIME_ZONE;
 // Workers inherit the id. Playwright empties its output directory, so concurrent runs need their own.
 process.env.E2E_RUN_ID ??= String(process.pid);
 

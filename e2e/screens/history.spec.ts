@@ -1,9 +1,15 @@
+import dayjs from 'dayjs';
+
+import { SERVER_ERROR } from '../support/constants';
 import { expect, test } from '../support/test';
 import { createHistorySteps, fillSampleJournal } from '../steps/history';
 
 test('History with entries', async ({ page, device, backend, t, captureScreen }) => {
   const steps = createHistorySteps(page, t);
   const client = await backend.createClient();
+  // Late in a month, the sample journal does not reach the previous one.
+  const previousMonth = dayjs().startOf('month').subtract(1, 'month');
+  await backend.saveCheckIn(client, { day: previousMonth.format('YYYY-MM-DD') });
   await fillSampleJournal(backend, client);
   await device.signIn(client);
 
@@ -33,9 +39,7 @@ test('History without entries', async ({ page, device, backend, apiServer, t, ca
   await expect(page.getByRole('progressbar')).toBeVisible();
   await captureScreen('history/loading');
 
-  await page.route(`${apiServer.url}/history*`, (route) =>
-    route.fulfill({ status: 503, json: { code: 'service_unavailable', message: '' } }),
-  );
+  await page.route(`${apiServer.url}/history*`, (route) => route.fulfill(SERVER_ERROR));
   await steps.showPreviousMonth();
   await expect(page.getByText(t('common.errorTitle'))).toBeVisible();
   await captureScreen('history/error');
