@@ -1,5 +1,6 @@
 import { createCheckIn, getEditButton, getNoteField, replaceCheckIn } from './steps/check-in';
 import type { TestClient } from './support/backend';
+import { SMALL_PHONE } from './support/constants';
 import { doubleTextSize } from './support/large-text';
 import { expect, test as base } from './support/test';
 
@@ -168,7 +169,7 @@ test('a check-in from a phone that is three days ahead is corrected and sent', a
 });
 
 test.describe('on the smallest phone, in Portuguese', () => {
-  test.use({ viewport: { width: 320, height: 568 }, locale: 'pt-BR' });
+  test.use({ viewport: SMALL_PHONE, locale: 'pt-BR' });
 
   test('Save brings a missing intensity’s error into view', async ({ page, device, client }) => {
     await device.signIn(client);

@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 
+import { SMALL_PHONE } from './support/constants';
 import { doubleTextSize } from './support/large-text';
 import { expect, test } from './support/test';
 
@@ -81,7 +82,7 @@ test('stores nothing of a client, and closes an open log when the link ends', as
 });
 
 test.describe('on a small phone, in Portuguese', () => {
-  test.use({ viewport: { width: 320, height: 568 }, locale: 'pt-BR' });
+  test.use({ viewport: SMALL_PHONE, locale: 'pt-BR' });
 
   test('keeps the controls and "Indiferença" whole at 200%', async ({ page, device, backend }) => {
     const client = await backend.createClient({ alias: 'Maria Aparecida, terças às 19h' });

@@ -3,6 +3,7 @@ import dayjs from 'dayjs';
 
 import { createCheckIn } from './steps/check-in';
 import { createHistorySteps, fillSampleJournal } from './steps/history';
+import { SMALL_PHONE } from './support/constants';
 import { doubleTextSize } from './support/large-text';
 import { expect, test } from './support/test';
 
@@ -97,7 +98,7 @@ test.describe('by touch', () => {
 });
 
 test.describe('on a small phone', () => {
-  test.use({ viewport: { width: 320, height: 568 } });
+  test.use({ viewport: SMALL_PHONE });
 
   test('brings the tapped day into view', async ({ page, device, backend, t }) => {
     const steps = createHistorySteps(page, t);

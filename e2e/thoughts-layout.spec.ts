@@ -1,9 +1,8 @@
 import { createThoughtSteps } from './steps/thoughts';
+import { KEYBOARD_HEIGHT, SMALL_PHONE } from './support/constants';
 import { doubleTextSize } from './support/large-text';
 import { expect, test } from './support/test';
 
-const SMALL_PHONE = { width: 320, height: 568 };
-const KEYBOARD_HEIGHT = 253;
 const DOUBLED_LINE_HEIGHT = 46;
 
 test.use({ locale: 'pt-BR', viewport: SMALL_PHONE });

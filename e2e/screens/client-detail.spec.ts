@@ -1,7 +1,6 @@
 import { fillSampleJournal } from '../steps/history';
+import { SERVER_ERROR } from '../support/constants';
 import { expect, test } from '../support/test';
-
-const SERVER_ERROR = { status: 503, json: { code: 'service_unavailable', message: '' } };
 
 test('Client detail with entries', async ({ page, device, backend, t, captureScreen }) => {
   const client = await backend.createClient({ alias: 'Cliente A' });

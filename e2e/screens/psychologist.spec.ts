@@ -1,9 +1,9 @@
 import { createUniqueEmail, PASSWORD } from '../support/backend';
+import { SERVER_ERROR } from '../support/constants';
 import { doubleTextSize } from '../support/large-text';
 import { expect, test } from '../support/test';
 
 const LONGEST_ALIAS = 'Maria Conceição de Albuquerque, 3ª-feira';
-const SERVER_ERROR = { status: 503, json: { code: 'service_unavailable', message: '' } };
 
 test('Client list', async ({ page, device, backend, t, captureScreen }) => {
   const psychologist = await backend.createPsychologist();

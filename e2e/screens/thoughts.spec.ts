@@ -1,5 +1,6 @@
 import type { ThoughtLogInput } from '../../src/types/api';
 import { createThoughtSteps } from '../steps/thoughts';
+import { SERVER_ERROR } from '../support/constants';
 import { expect, test } from '../support/test';
 
 const DINNER = {
@@ -14,7 +15,6 @@ const DINNER = {
   alternativeReading: 'It was a loud evening, and I was tired too.',
   flaggedForSession: true,
 } satisfies Partial<ThoughtLogInput>;
-const SERVER_ERROR = { status: 503, json: { code: 'service_unavailable', message: '' } };
 
 test('Wizard', async ({ page, device, backend, t, captureScreen }) => {
   const steps = createThoughtSteps(page, t);
