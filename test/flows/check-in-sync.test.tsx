@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { selectUnsentCount, syncOutbox } from '@/store/outbox';
+import { selectUnsentCount } from '@/store/outbox';
 import {
   chooseOption,
   completeCheckIn,
@@ -29,8 +29,6 @@ async function queueThreeDays() {
     await completeCheckIn();
   }
   context.app.unmount();
-  // Unlike a killed process, an unmounted store finishes its attempts. They must still fail.
-  await context.app.store.dispatch(syncOutbox());
   return context;
 }
 

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { Dimensions, FlatList } from 'react-native';
 
 import { addDays } from '@/domain/days';
@@ -14,7 +14,7 @@ import {
   VERBATIM,
   type Journal,
 } from '@test/helpers/history-steps';
-import { findHeading, pressButton } from '@test/helpers/interactions';
+import { findHeading, pressButton, pressControl } from '@test/helpers/interactions';
 import { pullToRefresh } from '@test/helpers/psychologist-steps';
 
 const listTexts = (pattern: RegExp): string[] =>
@@ -32,7 +32,7 @@ describe('Summary', () => {
     server.addCheckIn(client, { day: firstDay, emotion: 'sadness', note: 'inside' });
     await openClientDetail(journal);
 
-    fireEvent.press(await screen.findByRole('radio', { name: `${dayCount} days` }));
+    await pressControl('radio', `${dayCount} days`);
 
     expect(await screen.findByText('inside')).toBeOnTheScreen();
     expect(screen.queryByText('outside')).toBeNull();
@@ -98,7 +98,7 @@ describe('the chart on a small phone', () => {
       journal.server.addCheckIn(journal.client, { emotion: 'anger', intensity: 4 });
       await openClientDetail(journal);
 
-      fireEvent.press(await screen.findByRole('radio', { name: `${dayCount} days` }));
+      await pressControl('radio', `${dayCount} days`);
 
       const column = await screen.findByLabelText(/21 January: Anger/);
       expect(column).toHaveStyle({ width: `${100 / columnCount}%` });

@@ -118,6 +118,17 @@ describe('without the server', () => {
     expect(await screen.findByText('Dinner')).toBeOnTheScreen();
   });
 
+  it('makes no second attempt at launch, which would swap the message for a skeleton', async () => {
+    const { server, phone } = await createClientPhone();
+    clearJournalCache(phone);
+    server.faults.dropRequest({ count: Infinity });
+    server.requests.length = 0;
+
+    await openList(phone);
+
+    expect(server.requests.filter(({ url }) => url.startsWith('/thoughtlogs'))).toHaveLength(1);
+  });
+
   it('says that rows may be missing when the next page fails, and loads it on Retry', async () => {
     const { server, client, phone } = await createClientPhone();
     for (let index = 0; index < 35; index += 1) {
