@@ -39,6 +39,19 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
   if (originalViewport) await page.setViewportSize(originalViewport);
 }
 
+/**
+ * Runs in the page. Chromium drops a media query's `change` event if `matches` is read before the
+ * next frame, and react-native-web reads it on every render. Reading a copy keeps the event.
+ */
+export function preserveMediaQueryEvents(): void {
+  const readMatches = Object.getOwnPropertyDescriptor(MediaQueryList.prototype, 'matches')?.get;
+  Object.defineProperty(MediaQueryList.prototype, 'matches', {
+    get(this: MediaQueryList) {
+      return readMatches?.call(matchMedia(this.media));
+    },
+  });
+}
+
 /** Waits for the app to repaint, which it does a render after the browser's setting changes. */
 async function setColorScheme(page: Page, colorScheme: 'light' | 'dark'): Promise<void> {
   await page.emulateMedia({ colorScheme });

@@ -7,7 +7,7 @@ import { en } from '../../src/locales/en';
 import { ptBR } from '../../src/locales/pt-BR';
 import { Device } from './device';
 import { getPreviewDirectory, runPreviewServer } from './preview-server';
-import { captureScreen } from './screen-capture';
+import { captureScreen, preserveMediaQueryEvents } from './screen-capture';
 import { test as base } from './server-test';
 
 interface BrowserFixtures {
@@ -60,9 +60,10 @@ export const test = base.extend<BrowserFixtures>({
     expect.soft(foreignUrls, 'Requests to hosts other than the API and the preview').toEqual([]);
     expect.soft(uncaughtErrors, 'Uncaught errors in the page').toEqual([]);
   },
-  context: ({ context, monitorContext }, provide) => {
+  context: async ({ context, monitorContext }, provide) => {
     monitorContext(context);
-    return provide(context);
+    await context.addInitScript(preserveMediaQueryEvents);
+    await provide(context);
   },
 
   device: ({ page, apiServer }, provide) => provide(new Device(page, apiServer.url)),
@@ -72,6 +73,7 @@ export const test = base.extend<BrowserFixtures>({
       const context = await browser.newContext(options);
       contexts.push(context);
       monitorContext(context);
+      await context.addInitScript(preserveMediaQueryEvents);
       return new Device(await context.newPage(), apiServer.url);
     });
     await Promise.all(contexts.map((context) => context.close()));
