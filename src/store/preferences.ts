@@ -8,7 +8,7 @@ import { withCurrentStorage } from './account-storage';
 import { sessionEnded } from './session/slice';
 import type { AppThunk } from './types';
 
-const RECORD_NAME = 'preferences';
+export const PREFERENCES_RECORD_NAME = 'preferences';
 
 export interface Preferences {
   reminder: { enabled: boolean; time: string; notificationId: string | null };
@@ -35,14 +35,17 @@ export const { preferencesChanged } = preferencesSlice.actions;
 export const selectPreferences = preferencesSlice.selectSlice;
 
 export async function readPreferences(storage: AccountStorage): Promise<Preferences> {
-  return { ...DEFAULT_PREFERENCES, ...(await storage.readRecord<Preferences>(RECORD_NAME)) };
+  return {
+    ...DEFAULT_PREFERENCES,
+    ...(await storage.readRecord<Preferences>(PREFERENCES_RECORD_NAME)),
+  };
 }
 
 /** Rejects, changing nothing, when the write fails. */
 export function updatePreferences(changes: Partial<Preferences>): AppThunk {
   return withCurrentStorage(async (storage, dispatch, getState) => {
     const preferences = { ...selectPreferences(getState()), ...changes };
-    await storage.writeRecord(RECORD_NAME, preferences);
+    await storage.writeRecord(PREFERENCES_RECORD_NAME, preferences);
     dispatch(preferencesChanged(preferences));
   });
 }
