@@ -43,6 +43,17 @@ test.each([
   ).toBeVisible();
 });
 
+test('leaves the alias off the QR code screen, which the client may see', async () => {
+  await openForm();
+  await submitAlias('Client A');
+  await findHeading('Invitation ready');
+
+  await pressButton('Revoke');
+
+  await findHeading(/^Revoke/);
+  expect(screen.queryByText(/Client A/)).toBeNull();
+});
+
 test('refuses an alias of 41 characters and keeps it', async () => {
   const { listInvitations } = await openForm();
 

@@ -90,7 +90,11 @@ export function InvitationListScreen(): ReactNode {
         contentContainerStyle={[screenStyles.content, styles.list]}
       />
       {invitationToRevoke && (
-        <RevokeDialog invitation={invitationToRevoke} onClose={() => setInvitationToRevoke(null)} />
+        <RevokeDialog
+          id={invitationToRevoke.id}
+          alias={invitationToRevoke.alias}
+          onClose={() => setInvitationToRevoke(null)}
+        />
       )}
     </ScreenFrame>
   );

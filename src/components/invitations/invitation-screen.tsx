@@ -42,6 +42,7 @@ interface PendingInvitationProps {
   onRefresh: () => Promise<unknown>;
 }
 
+/** The client may look at this screen to scan it, so neither it nor its dialog shows the alias. */
 function PendingInvitation({ invitation, onRefresh }: PendingInvitationProps): ReactNode {
   const { t } = useTranslation();
   const goBack = useGoBack();
@@ -83,11 +84,7 @@ function PendingInvitation({ invitation, onRefresh }: PendingInvitationProps): R
     >
       <Intro
         title={t('invitations.ready.title')}
-        description={
-          alias
-            ? t('invitations.ready.validityWithAlias', { alias, date })
-            : t('invitations.ready.validity', { date })
-        }
+        description={t('invitations.ready.validity', { date })}
       />
       <Card style={styles.qrCard}>
         <QrCode text={url} label={t('invitations.ready.qrCode')} />
@@ -98,11 +95,7 @@ function PendingInvitation({ invitation, onRefresh }: PendingInvitationProps): R
       <InvitationLink url={url} />
       {alias && <Footnote text={t('invitations.aliasNote')} />}
       {isRevoking && (
-        <RevokeDialog
-          invitation={invitation}
-          onClose={() => setIsRevoking(false)}
-          onRevoked={goBack}
-        />
+        <RevokeDialog id={invitation.id} onClose={() => setIsRevoking(false)} onRevoked={goBack} />
       )}
     </Screen>
   );

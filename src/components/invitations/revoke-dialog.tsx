@@ -6,17 +6,19 @@ import { useErrorMessage } from '@/hooks/use-error-message';
 import { useRequest } from '@/hooks/use-request';
 import { useToast } from '@/hooks/use-toast';
 import { useRevokeInvitationMutation } from '@/store/api/invitations';
-import type { Invitation } from '@/types/api';
 
 interface RevokeDialogProps {
-  invitation: Invitation;
+  id: string;
+  /** Names the invitation in the title. */
+  alias?: string | null;
   onClose: () => void;
   /** Called instead of `onClose` after a successful revocation. */
   onRevoked?: () => void;
 }
 
 export function RevokeDialog({
-  invitation: { id, alias },
+  id,
+  alias,
   onClose,
   onRevoked = onClose,
 }: RevokeDialogProps): ReactNode {

@@ -1,7 +1,7 @@
 export const invitations = {
   create: 'New invitation',
   unnamed: 'No alias',
-  aliasNote: 'The alias is never shown to the client.',
+  aliasNote: 'You can show this screen. The alias is not on it, or in the link.',
   form: {
     description: 'A private link that connects one client to you.',
     adultsOnly: 'Only for people aged 18 or older.',
@@ -11,7 +11,6 @@ export const invitations = {
   ready: {
     title: 'Invitation ready',
     validity: 'It works once and expires on {{date}}.',
-    validityWithAlias: 'For {{alias}}\nIt works once and expires on {{date}}.',
     qrCode: 'QR code of the invitation link',
     scanHint: 'In the room? Your client can scan this with the phone’s camera.',
     copy: 'Copy',

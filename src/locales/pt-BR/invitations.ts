@@ -3,7 +3,7 @@ import type { invitations as english } from '../en/invitations';
 export const invitations: typeof english = {
   create: 'Novo convite',
   unnamed: 'Sem apelido',
-  aliasNote: 'O apelido nunca aparece para quem recebe o convite.',
+  aliasNote: 'Pode mostrar esta tela. O apelido não aparece nela nem no link.',
   form: {
     description: 'Um link particular que conecta uma pessoa a você.',
     adultsOnly: 'Só para pessoas com 18 anos ou mais.',
@@ -13,7 +13,6 @@ export const invitations: typeof english = {
   ready: {
     title: 'Convite pronto',
     validity: 'Vale uma vez e expira em {{date}}.',
-    validityWithAlias: 'Para {{alias}}\nVale uma vez e expira em {{date}}.',
     qrCode: 'QR code do link do convite',
     scanHint: 'A pessoa está com você? É só apontar a câmera do celular.',
     copy: 'Copiar',
