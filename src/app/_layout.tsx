@@ -1,6 +1,7 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
 
+import { EmergencySheetProvider } from '@/components/help/emergency-sheet-provider';
 import { AppLockGate } from '@/components/lock/app-lock-gate';
 import { NavigationTheme } from '@/components/navigation/navigation-theme';
 import { RootNavigator } from '@/components/navigation/root-navigator';
@@ -46,7 +47,9 @@ export default function RootLayout(): ReactNode {
       ) : (
         <AppLockGate>
           <ToastProvider>
-            <RootNavigator />
+            <EmergencySheetProvider>
+              <RootNavigator />
+            </EmergencySheetProvider>
           </ToastProvider>
         </AppLockGate>
       )}

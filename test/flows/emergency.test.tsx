@@ -48,3 +48,30 @@ test('Close returns to the screen below', async () => {
 
   expect(title).not.toBeOnTheScreen();
 });
+
+test('the sheet stays open when the screen below finishes loading', async () => {
+  const server = createMemoryServer();
+  const { code } = server.createInvitation(server.createPsychologist());
+  const lookup = server.faults.holdResponse({ path: `/invitations/${code}` });
+  await renderApp(await createPhone(server), { url: `/invite/${code}` });
+  await pressButton('Need help now?');
+
+  lookup.release();
+
+  await findHeading('You have been invited');
+  expect(screen.getByRole('button', { name: 'Call 188' })).toBeOnTheScreen();
+});
+
+test('the sheet stays open when the session expires', async () => {
+  const server = createMemoryServer();
+  const phone = await createSignedInPhone(server, server.createClient());
+  const refresh = server.faults.holdRequest({ path: '/auth/refresh' });
+  await renderApp(phone);
+  await pressButton('Need help now?');
+
+  server.state.sessions = [];
+  refresh.release();
+
+  await findHeading('Welcome back');
+  expect(screen.getByRole('button', { name: 'Call 188' })).toBeOnTheScreen();
+});
