@@ -97,6 +97,20 @@ describe('changing the e-mail', () => {
     expect(server.findAccount(client.email)?.pendingEmail).toBeNull();
   });
 
+  test('does not navigate when the response arrives after Back', async () => {
+    const client = server.createClient();
+    await openAccount(client);
+    const change = server.faults.holdResponse({ path: '/account/email' });
+    await submitEmailChange(NEW_EMAIL, client.password);
+    await change.arrived;
+    await pressButton('Back');
+
+    change.release();
+
+    await screen.findByText('Confirm your new e-mail');
+    expect(screen).toHavePathname('/account');
+  });
+
   test('names a wrong password and keeps the address', async () => {
     await openAccount(server.createClient());
 
@@ -141,6 +155,20 @@ describe('changing the password', () => {
 
     expect(await findHeading('Your account')).toBeOnTheScreen();
     expect(server.state.sessions.filter(({ userId }) => userId === client.id)).toHaveLength(1);
+  });
+
+  test('does not navigate when the response arrives after Back', async () => {
+    const client = server.createClient();
+    await openAccount(client);
+    const change = server.faults.holdResponse({ path: '/account/password' });
+    await submitPasswordChange(client.password, NEW_PASSWORD);
+    await change.arrived;
+    await pressButton('Back');
+
+    change.release();
+
+    await screen.findByText('Password changed');
+    expect(screen).toHavePathname('/account');
   });
 
   test('names a wrong current password without signing out', async () => {

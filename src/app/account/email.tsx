@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { useNavigation, useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -17,6 +17,7 @@ import { selectAccount } from '@/store/session';
 export default function ChangeEmailScreen(): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
+  const navigation = useNavigation();
   const account = useAppSelector(selectAccount);
   const { describeEmail, describeCurrentPasswordError } = useCredentialMessages();
   const [changeEmail] = useChangeEmailMutation();
@@ -29,7 +30,8 @@ export default function ChangeEmailScreen(): ReactNode {
         return;
       }
       await changeEmail(values).unwrap();
-      router.replace('/account/confirm-email?step=code');
+      // The user may have left during the request.
+      if (navigation.isFocused()) router.replace('/account/confirm-email?step=code');
     },
     getFieldMessages: (error) => ({
       email:
