@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { FLOATING_SHADOW, RADIUS, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
 import { Button, type ButtonProps } from './button';
+import { FormScrollView } from './form-scroll-view';
 import { Notice } from './notice';
 import { Overlay } from './overlay';
 import { Heading, Text } from './text';
@@ -43,11 +44,7 @@ export function Dialog({
   return (
     <Overlay label={title} position="center" onClose={cancelUnlessBusy}>
       <View style={[styles.panel, { backgroundColor: theme.surface }]}>
-        <ScrollView
-          bounces={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        >
+        <FormScrollView bounces={false} contentContainerStyle={styles.content}>
           <Heading variant="heading">{title}</Heading>
           {message ? <Text color="textSecondary">{message}</Text> : null}
           {children}
@@ -63,7 +60,7 @@ export function Dialog({
               onPress={onCancel}
             />
           </View>
-        </ScrollView>
+        </FormScrollView>
       </View>
     </Overlay>
   );
