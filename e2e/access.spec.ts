@@ -118,7 +118,7 @@ test('a mailed code resets the password, and the other phone is told why it must
   await expect(page).toHaveURL('/today');
   await otherDevice.page.reload();
 
-  await expect(otherDevice.page.getByText('Your session has ended')).toBeVisible();
+  await expect(otherDevice.page.getByText('You were signed out')).toBeVisible();
 });
 
 test('a changed e-mail applies once its mailed code is entered', async ({

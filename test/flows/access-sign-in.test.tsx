@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import { findHomeTab, submitSignIn } from '@test/helpers/access-steps';
 import { fillField, findHeading, pressButton } from '@test/helpers/interactions';
@@ -62,8 +63,11 @@ describe('sign-in', () => {
 
   test('sends one request for a tap and the return key together', async () => {
     await openSignIn();
+    const { email, password } = server.createClient();
+    await fillField('E-mail', email);
+    await fillField('Password', password);
 
-    await submitSignIn(server.createClient());
+    fireEvent.press(screen.getByRole('button', { name: 'Sign in' }));
     fireEvent(screen.getByLabelText('Password'), 'submitEditing');
     await findHomeTab('Today');
 
@@ -85,7 +89,7 @@ describe('after a 401', () => {
     const phone = await createSignedInPhone(server, client);
     server.expireSessions(client);
     await renderApp(phone);
-    await screen.findByText('Your session has ended');
+    await screen.findByText('You were signed out');
     return client;
   }
 
@@ -181,6 +185,16 @@ describe('a forgotten password', () => {
     await screen.findByText('A new code is on its way');
 
     expect(server.state.mails).toHaveLength(2);
+  });
+
+  test('requesting a new code closes the keyboard, which would cover the toast', async () => {
+    await requestCode(server.createClient().email);
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+    await pressButton('Send a new code');
+    await screen.findByText('A new code is on its way');
+
+    expect(dismissKeyboard).toHaveBeenCalled();
   });
 
   test('returns to the sign-in form when only the automatic sign-in fails', async () => {

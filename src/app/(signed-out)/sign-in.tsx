@@ -47,9 +47,7 @@ export default function SignInScreen(): ReactNode {
     >
       <Intro
         scene={hasSessionExpired ? undefined : 'signIn'}
-        title={t(
-          variant === 'professional' ? 'access.welcome.professionalSignIn' : 'access.signIn.title',
-        )}
+        title={t(`access.signIn.${variant === 'professional' ? 'professionalTitle' : 'title'}`)}
         description={t(`access.signIn.descriptions.${variant}`)}
       />
       {hasSessionExpired && (

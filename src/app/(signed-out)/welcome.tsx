@@ -1,7 +1,7 @@
 import { useRouter, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SignInLink } from '@/components/access/sign-in-link';
 import { WelcomeHero } from '@/components/access/welcome-hero';
@@ -16,10 +16,14 @@ import { useAnnouncement } from '@/hooks/use-announcement';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { selectSignOutReason, signOutReasonDismissed } from '@/store/session';
 
+/** Below it, a third line of the title would push the sign-in link off the screen. */
+const MIN_WIDTH_FOR_DISPLAY_TITLE = 350;
+
 export default function WelcomeScreen(): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
   const dispatch = useAppDispatch();
+  const { width } = useWindowDimensions();
   const isAccountDeleted = useAppSelector(selectSignOutReason) === 'accountDeleted';
   useAnnouncement(isAccountDeleted ? t('access.welcome.deletedTitle') : undefined);
 
@@ -39,7 +43,9 @@ export default function WelcomeScreen(): ReactNode {
       )}
       <WelcomeHero />
       <View style={styles.pitch}>
-        <Heading variant="display">{t('access.welcome.title')}</Heading>
+        <Heading variant={width < MIN_WIDTH_FOR_DISPLAY_TITLE ? 'title' : 'display'}>
+          {t('access.welcome.title')}
+        </Heading>
         <Text color="textSecondary">{t('access.welcome.description')}</Text>
       </View>
       {/* Not a footer: with large text, three fixed controls would cover the page. */}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ClientHeader } from '@/components/help/client-header';
 import { Screen } from '@/components/ui/screen';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useCredentialMessages } from '@/hooks/use-credential-messages';
 import { useRequestForm } from '@/hooks/use-request-form';
 import { useAppDispatch } from '@/hooks/use-store';
@@ -50,6 +51,7 @@ export function PasswordResetConfirmForm({
       password: describePassword(error.fields?.password),
     }),
   });
+  useAnnouncement(t('access.code.title'));
 
   return (
     <Screen

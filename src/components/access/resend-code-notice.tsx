@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { FieldError } from '@/components/ui/field-error';
@@ -21,6 +22,8 @@ export function ResendCodeNotice({ message, sendCode }: ResendCodeNoticeProps): 
   const { run, isRunning, error } = useRequest();
 
   async function resendCode(): Promise<void> {
+    // The keyboard would cover the toast.
+    Keyboard.dismiss();
     await sendCode();
     showToast(t('access.code.resent'));
   }

@@ -7,6 +7,7 @@ import { CodeField } from '@/components/access/code-field';
 import { Intro } from '@/components/access/intro';
 import { ResendCodeNotice } from '@/components/access/resend-code-notice';
 import { SubmitFooter } from '@/components/access/submit-footer';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useCredentialMessages } from '@/hooks/use-credential-messages';
 import { useRequestForm } from '@/hooks/use-request-form';
 import { useAppDispatch } from '@/hooks/use-store';
@@ -36,6 +37,7 @@ export function EmailCodeForm({ account }: { account: Account }): ReactNode {
     },
     getFieldMessages: (error) => ({ verificationCode: describeCodeError(error) }),
   });
+  useAnnouncement(t('access.code.title'));
 
   return (
     <AccountScreen footer={<SubmitFooter label={t('account.confirm.submit')} {...submission} />}>

@@ -32,6 +32,7 @@ export const access = {
   },
   signIn: {
     title: 'Welcome back',
+    professionalTitle: 'For professionals',
     descriptions: {
       default: 'Sign in with your e-mail and password.',
       professional: 'Use the account that was set up for you.',
@@ -39,9 +40,9 @@ export const access = {
     },
     submit: 'Sign in',
     forgotPassword: 'Forgot your password?',
-    sessionExpiredTitle: 'Your session has ended',
+    sessionExpiredTitle: 'You were signed out',
     sessionExpiredMessage:
-      'This happens after some time away or a password change. Nothing was lost: anything not sent yet goes as soon as you sign in.',
+      'This happens after some time away or a password change. Nothing was lost.',
     noAccount: {
       default: 'No account yet? It starts with an invitation from your psychologist.',
       professional: 'No account yet? Ask whoever runs Entretempo for your clinic to create one.',

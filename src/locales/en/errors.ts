@@ -2,7 +2,7 @@
 export const errors = {
   offline: 'Check your internet connection and try again.',
   unknown: 'Something went wrong. Please try again.',
-  session_expired: 'Your session has ended. Please sign in again.',
+  session_expired: 'You were signed out. Please sign in again.',
   account_deleted: 'This account was deleted.',
   consent_required: 'Please read and accept the consent to go on.',
   consent_outdated: 'The consent was just updated. Please read the new version.',

@@ -22,7 +22,7 @@ export const access: typeof english = {
   },
   fieldErrors: {
     emailRequired: 'Digite seu e-mail.',
-    emailInvalid: 'Isto não parece um e-mail. Ele deve ser como nome@exemplo.com.',
+    emailInvalid: 'Confira o e-mail. O formato é nome@exemplo.com.',
     passwordRequired: 'Digite sua senha.',
     passwordTooShort: 'Use pelo menos 8 caracteres.',
     passwordTooLong: 'Esta senha é longa demais. Use até 72 letras, ou menos se tiver acentos.',
@@ -33,18 +33,19 @@ export const access: typeof english = {
   },
   signIn: {
     title: 'Que bom ver você',
+    professionalTitle: 'Para profissionais',
     descriptions: {
       default: 'Entre com seu e-mail e sua senha.',
       professional: 'Use a conta que foi criada para você.',
-      invitation: 'Entre, e levamos você de volta ao convite.',
+      invitation: 'Entre para voltar ao seu convite.',
     },
     submit: 'Entrar',
     forgotPassword: 'Esqueceu a senha?',
     sessionExpiredTitle: 'Seu acesso expirou',
     sessionExpiredMessage:
-      'Isso acontece depois de um tempo sem usar o app ou de uma troca de senha. Nada se perdeu: o que ainda não foi enviado segue assim que você entrar.',
+      'Isso acontece após um tempo sem uso ou uma troca de senha. Nada se perdeu.',
     noAccount: {
-      default: 'Ainda não tem conta? Ela começa com um convite de quem atende você.',
+      default: 'Ainda não tem conta? Peça um convite a quem atende você.',
       professional: 'Ainda não tem conta? Peça uma a quem administra o Entretempo na sua clínica.',
     },
   },

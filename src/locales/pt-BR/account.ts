@@ -6,7 +6,7 @@ export const account: typeof english = {
   unconfirmed: 'Não confirmado',
   signInGroup: 'Acesso',
   profileGroup: 'O que os clientes veem',
-  recoveryNote: 'Só escrevemos para este endereço para enviar códigos.',
+  recoveryNote: 'Só usamos este endereço para enviar códigos.',
   prompt: {
     title: 'Confirme seu e-mail',
     description: 'Para recuperar o acesso se esquecer a senha',
@@ -39,14 +39,14 @@ export const account: typeof english = {
     description: 'Neste celular nada muda. Em qualquer outro, será preciso entrar de novo.',
     forgotten: 'Esqueceu a atual? Saia da conta e toque em “Esqueceu a senha?”.',
     forgottenUnconfirmed:
-      'Esqueceu a atual? Confirme seu e-mail antes de sair, ou não dará para criar outra.',
+      'Esqueceu a atual? Confirme seu e-mail antes de sair, ou não será possível criar outra.',
     current: 'Senha atual',
     submit: 'Salvar senha',
     done: 'Senha alterada',
   },
   name: {
     title: 'Seu nome',
-    description: 'Os clientes o veem nos seus convites e ao lado de tudo o que escrevem.',
+    description: 'Aparece nos seus convites e ao lado de tudo o que os clientes escrevem.',
     label: 'Nome',
     preview: 'Como aparece no convite',
     required: 'Digite seu nome.',

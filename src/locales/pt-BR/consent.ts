@@ -40,7 +40,7 @@ export const consent: typeof english = {
     unsent_other:
       '{{count}} registros ainda não foram enviados. Eles ficam neste celular até você aceitar.',
     stopSharing: 'Parar de compartilhar e sair',
-    keepSharing: 'Sair e seguir compartilhando',
+    keepSharing: 'Manter compartilhado e sair',
     confirm: 'Sair',
   },
   keepReading: 'Continuar lendo',

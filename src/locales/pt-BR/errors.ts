@@ -3,7 +3,7 @@ import type { errors as english } from '../en/errors';
 export const errors: typeof english = {
   offline: 'Verifique sua conexão com a internet e tente de novo.',
   unknown: 'Algo deu errado. Tente de novo.',
-  session_expired: 'Sua sessão terminou. Entre de novo.',
+  session_expired: 'Seu acesso expirou. Entre de novo.',
   account_deleted: 'Esta conta foi excluída.',
   consent_required: 'Leia e aceite o consentimento para continuar.',
   consent_outdated: 'O consentimento acabou de ser atualizado. Leia a nova versão.',
