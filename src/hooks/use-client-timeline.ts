@@ -17,13 +17,12 @@ export interface ClientTimeline {
   isFetching: boolean;
   fulfilledTimeStamp: number | undefined;
   loadMore: () => void;
-  refetch: () => Promise<unknown>;
 }
 
 /** Every check-in and thought log of a client, newest first, a page at a time. */
-export function useClientTimeline(clientId: string): ClientTimeline {
-  const checkIns = useGetClientCheckInsInfiniteQuery({ clientId });
-  const thoughtLogs = useGetClientThoughtLogsInfiniteQuery({ clientId });
+export function useClientTimeline(clientId: string, options: { skip: boolean }): ClientTimeline {
+  const checkIns = useGetClientCheckInsInfiniteQuery({ clientId }, options);
+  const thoughtLogs = useGetClientThoughtLogsInfiniteQuery({ clientId }, options);
   const checkInPages = checkIns.currentData?.pages;
   const thoughtLogPages = thoughtLogs.currentData?.pages;
   const timeline = useMemo(
@@ -46,7 +45,6 @@ export function useClientTimeline(clientId: string): ClientTimeline {
       if (timeline?.needsCheckIns) void checkIns.fetchNextPage();
       if (timeline?.needsThoughtLogs) void thoughtLogs.fetchNextPage();
     },
-    refetch: () => Promise.all([checkIns.refetch(), thoughtLogs.refetch()]),
   };
 }
 

@@ -1,15 +1,20 @@
 import { useRef, useState, type RefObject } from 'react';
-import type { LayoutChangeEvent, LayoutRectangle, ScrollView } from 'react-native';
+import type { FlatList, LayoutChangeEvent, LayoutRectangle, ScrollView } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
 
 import { useBottomInset } from './use-bottom-inset';
 import { useReducedMotion } from './use-reduced-motion';
 
-interface ScrollIntoView {
+export interface ScrollIntoView {
   /** For the `Screen` that scrolls. */
   screenProps: {
     scrollRef: RefObject<ScrollView | null>;
+    onLayout: (event: LayoutChangeEvent) => void;
+  };
+  /** For a `FlatList` that scrolls instead, with the content in its header. */
+  listProps: {
+    ref: (list: FlatList | null) => void;
     onLayout: (event: LayoutChangeEvent) => void;
   };
   /** Shows a direct child of the screen: all of it if it fits, otherwise from its top. */
@@ -28,11 +33,16 @@ export function useScrollIntoView(): ScrollIntoView {
     scrollRef.current?.scrollTo({ y: offset, animated: !isMotionReduced });
   }
 
+  function setListRef(list: FlatList | null): void {
+    scrollRef.current = list && (list.getNativeScrollRef() as ScrollView | null);
+  }
+
+  const onLayout = (event: LayoutChangeEvent): void =>
+    setViewportHeight(event.nativeEvent.layout.height);
+
   return {
-    screenProps: {
-      scrollRef,
-      onLayout: (event) => setViewportHeight(event.nativeEvent.layout.height),
-    },
+    screenProps: { scrollRef, onLayout },
+    listProps: { ref: setListRef, onLayout },
     scrollIntoView,
   };
 }

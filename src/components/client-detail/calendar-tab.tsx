@@ -1,46 +1,42 @@
 import type { ReactNode } from 'react';
+import type { LayoutRectangle } from 'react-native';
 
 import { JournalCalendar } from '@/components/history/journal-calendar';
-import { PullToRefresh } from '@/components/ui/pull-to-refresh';
-import { Screen } from '@/components/ui/screen';
 import { useMonthSelection } from '@/hooks/use-month-selection';
-import { useScrollIntoView } from '@/hooks/use-scroll-into-view';
 import { useViewedMarker } from '@/hooks/use-viewed-marker';
 import { useGetClientMonthQuery } from '@/store/api/client-journal';
 
 import type { TabProps } from './tab-props';
 
+interface CalendarTabProps extends TabProps {
+  scrollIntoView: (layout: LayoutRectangle) => void;
+}
+
 export function CalendarTab({
   client: { clientId, linkId },
   today,
-  header,
-  intro,
-  refetchClient,
+  refresh,
   onOpenThoughtLog,
-}: TabProps): ReactNode {
+  scrollIntoView,
+}: CalendarTabProps): ReactNode {
   const selection = useMonthSelection(today);
-  const { screenProps, scrollIntoView } = useScrollIntoView();
   const query = useGetClientMonthQuery({ clientId, month: selection.month });
   useViewedMarker(linkId, query);
   const { currentData: history, error, isFetching } = query;
   const loadStatus = history ? 'ready' : 'loading';
-  const refresh = (): Promise<unknown> => Promise.all([query.refetch(), refetchClient()]);
 
   return (
-    <Screen header={header} refreshControl={<PullToRefresh onRefresh={refresh} />} {...screenProps}>
-      {intro}
-      <JournalCalendar
-        selection={selection}
-        journal={{
-          status: error && !isFetching ? 'error' : loadStatus,
-          error,
-          checkIns: history?.checkIns ?? [],
-          thoughtLogs: history?.thoughtLogs ?? [],
-          refresh,
-        }}
-        onOpenThoughtLog={onOpenThoughtLog}
-        scrollIntoView={scrollIntoView}
-      />
-    </Screen>
+    <JournalCalendar
+      selection={selection}
+      journal={{
+        status: error && !isFetching ? 'error' : loadStatus,
+        error,
+        checkIns: history?.checkIns ?? [],
+        thoughtLogs: history?.thoughtLogs ?? [],
+        refresh,
+      }}
+      onOpenThoughtLog={onOpenThoughtLog}
+      scrollIntoView={scrollIntoView}
+    />
   );
 }

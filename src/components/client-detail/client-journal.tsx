@@ -1,34 +1,39 @@
 import { useRouter } from 'expo-router';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { ClientMenu } from '@/components/clients/client-menu';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Notice } from '@/components/ui/notice';
 import { PullToRefresh } from '@/components/ui/pull-to-refresh';
-import { Screen } from '@/components/ui/screen';
+import { Screen, ScreenFrame } from '@/components/ui/screen';
 import { BackButton, ScreenHeader } from '@/components/ui/screen-header';
 import { SegmentedControl } from '@/components/ui/segmented-control';
-import { SPACING } from '@/constants/theme';
 import { useClientToday } from '@/hooks/use-client-today';
+import { useScrollIntoView } from '@/hooks/use-scroll-into-view';
+import { useAppDispatch } from '@/hooks/use-store';
+import { refetchClientJournal } from '@/store/api/client-journal';
+import type { ClientSummary } from '@/types/api';
 
 import { CalendarTab } from './calendar-tab';
 import { ClientTitle } from './client-title';
-import { EntriesTab } from './entries-tab';
+import { JournalList } from './journal-list';
 import { DAY_COUNTS } from './period-picker';
 import { SummaryTab } from './summary-tab';
-import type { TabProps } from './tab-props';
 
 const TABS = ['summary', 'calendar', 'entries'] as const;
 
+interface ClientJournalProps {
+  client: ClientSummary;
+  refetchClient: () => Promise<unknown>;
+}
+
 /** The journal of a client whose link is active, read-only. */
-export function ClientJournal({
-  client,
-  refetchClient,
-}: Pick<TabProps, 'client' | 'refetchClient'>): ReactNode {
+export function ClientJournal({ client, refetchClient }: ClientJournalProps): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
+  const dispatch = useAppDispatch();
+  const { listProps, scrollIntoView } = useScrollIntoView();
   const today = useClientToday(client);
   const [tab, setTab] = useState<(typeof TABS)[number]>('summary');
   const [dayCount, setDayCount] = useState<number>(DAY_COUNTS[0]);
@@ -56,43 +61,37 @@ export function ClientJournal({
     );
   }
 
-  const intro = (
-    <View style={styles.intro}>
-      <ClientTitle client={client} />
-      {awaitingConsent && (
-        <Notice
-          tone="warning"
-          icon="time-outline"
-          title={t('clientDetail.awaitingConsent.title')}
-          message={t('clientDetail.awaitingConsent.newVersion')}
+  const refresh = (): Promise<unknown> =>
+    Promise.all([dispatch(refetchClientJournal(clientId)), refetchClient()]);
+  const tabProps = { client, today, refresh, onOpenThoughtLog };
+
+  return (
+    <ScreenFrame header={header}>
+      <JournalList {...tabProps} hasTimeline={tab === 'entries'} listProps={listProps}>
+        <ClientTitle client={client} />
+        {awaitingConsent && (
+          <Notice
+            tone="warning"
+            icon="time-outline"
+            title={t('clientDetail.awaitingConsent.title')}
+            message={t('clientDetail.awaitingConsent.newVersion')}
+          />
+        )}
+        <SegmentedControl
+          options={TABS.map((value) => ({ value, label: t(`clientDetail.tabs.${value}`) }))}
+          value={tab}
+          onChange={setTab}
         />
-      )}
-      <SegmentedControl
-        options={TABS.map((value) => ({ value, label: t(`clientDetail.tabs.${value}`) }))}
-        value={tab}
-        onChange={setTab}
-      />
-    </View>
+        {tab === 'summary' && (
+          <SummaryTab
+            {...tabProps}
+            dayCount={dayCount}
+            onChangeDayCount={setDayCount}
+            onShowEntries={hasEntries ? () => setTab('entries') : undefined}
+          />
+        )}
+        {tab === 'calendar' && <CalendarTab {...tabProps} scrollIntoView={scrollIntoView} />}
+      </JournalList>
+    </ScreenFrame>
   );
-  const tabProps = { client, today, header, intro, refetchClient, onOpenThoughtLog };
-
-  switch (tab) {
-    case 'summary':
-      return (
-        <SummaryTab
-          {...tabProps}
-          dayCount={dayCount}
-          onChangeDayCount={setDayCount}
-          onShowEntries={hasEntries ? () => setTab('entries') : undefined}
-        />
-      );
-    case 'calendar':
-      return <CalendarTab {...tabProps} />;
-    case 'entries':
-      return <EntriesTab {...tabProps} />;
-  }
 }
-
-const styles = StyleSheet.create({
-  intro: { gap: SPACING.lg },
-});

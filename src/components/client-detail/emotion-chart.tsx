@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { EmotionGlyph } from '@/components/emotion/emotion-glyph';
 import { Text } from '@/components/ui/text';
-import { RADIUS, SPACING } from '@/constants/theme';
+import { MAX_FONT_SCALE, RADIUS, SPACING, TYPOGRAPHY } from '@/constants/theme';
 import type { CheckInContent } from '@/domain/check-in';
 import { getDayOfMonth } from '@/domain/days';
 import { INTENSITIES } from '@/domain/emotions';
@@ -12,15 +12,16 @@ import { useDayDescription } from '@/hooks/use-day-description';
 import { useTheme } from '@/hooks/use-theme';
 
 const WEEK_DAY_COUNT = 7;
-/** Longer periods wrap, so that every day keeps a glyph that can be told apart. */
-const MAX_DAYS_PER_ROW = 15;
 const GLYPH_GAP = 3;
 /** The shortest bar still holds its number. */
 const BAR_BASE_HEIGHT = 7;
+/** The screen's and the card's padding, less the part of it that the chart's rows take. */
+const HORIZONTAL_INSET = 2 * (SPACING.screen + SPACING.card - SPACING.sm);
 
+/** `labelWidth` fits a weekday or a day of the month at font scale 1. */
 const DIMENSIONS = {
-  wide: { glyphSize: 26, stepHeight: 16, barWidth: '72%', barRadius: 9, maxFontScale: 1.3 },
-  narrow: { glyphSize: 17, stepHeight: 12, barWidth: '84%', barRadius: 6, maxFontScale: 1 },
+  wide: { glyphSize: 26, stepHeight: 16, barWidth: '72%', barRadius: 9, labelWidth: 30 },
+  narrow: { glyphSize: 17, stepHeight: 12, barWidth: '84%', barRadius: 6, labelWidth: 17 },
 } as const;
 
 type Dimensions = (typeof DIMENSIONS)[keyof typeof DIMENSIONS];
@@ -35,10 +36,18 @@ interface EmotionChartProps {
 export function EmotionChart({ days, checkIns }: EmotionChartProps): ReactNode {
   const formatDate = useDateFormat();
   const describeDay = useDayDescription();
+  const { width, fontScale } = useWindowDimensions();
   const isWeek = days.length <= WEEK_DAY_COUNT;
   const dimensions = DIMENSIONS[isWeek ? 'wide' : 'narrow'];
-  const rows = Array.from({ length: Math.ceil(days.length / MAX_DAYS_PER_ROW) }, (_, index) =>
-    days.slice(index * MAX_DAYS_PER_ROW, (index + 1) * MAX_DAYS_PER_ROW),
+  const labelScale = Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
+  // The days wrap into rows of equal length, as few as the labels allow.
+  const maxColumnCount = Math.floor(
+    (width - HORIZONTAL_INSET) / (dimensions.labelWidth * labelScale),
+  );
+  const rowCount = Math.ceil(days.length / maxColumnCount);
+  const columnCount = Math.ceil(days.length / rowCount);
+  const rows = Array.from({ length: rowCount }, (_, index) =>
+    days.slice(index * columnCount, (index + 1) * columnCount),
   );
 
   return rows.map((rowDays, rowIndex) => (
@@ -52,13 +61,12 @@ export function EmotionChart({ days, checkIns }: EmotionChartProps): ReactNode {
             accessible
             role="img"
             aria-label={describeDay(day, checkIn)}
-            style={styles.column}
+            style={[styles.column, { width: `${100 / columnCount}%` }]}
           >
-            <DayBar checkIn={checkIn} dimensions={dimensions} />
+            <DayBar checkIn={checkIn} dimensions={dimensions} labelScale={labelScale} />
             <Text
               variant={isToday ? 'captionBold' : 'caption'}
               color={isToday ? 'text' : 'textSecondary'}
-              maxFontSizeMultiplier={dimensions.maxFontScale}
               centered
             >
               {isWeek ? formatDate(day, 'weekday') : getDayOfMonth(day)}
@@ -73,12 +81,14 @@ export function EmotionChart({ days, checkIns }: EmotionChartProps): ReactNode {
 interface DayBarProps {
   checkIn: CheckInContent | undefined;
   dimensions: Dimensions;
+  labelScale: number;
 }
 
-function DayBar({ checkIn, dimensions }: DayBarProps): ReactNode {
+function DayBar({ checkIn, dimensions, labelScale }: DayBarProps): ReactNode {
   const theme = useTheme();
-  const { glyphSize, stepHeight, barWidth, barRadius, maxFontScale } = dimensions;
-  const getBarHeight = (intensity: number): number => BAR_BASE_HEIGHT + intensity * stepHeight;
+  const { glyphSize, stepHeight, barWidth, barRadius } = dimensions;
+  const baseHeight = BAR_BASE_HEIGHT + (labelScale - 1) * TYPOGRAPHY.captionBold.lineHeight;
+  const getBarHeight = (intensity: number): number => baseHeight + intensity * stepHeight;
   const height = glyphSize + GLYPH_GAP + getBarHeight(INTENSITIES.length);
 
   if (!checkIn) {
@@ -100,11 +110,7 @@ function DayBar({ checkIn, dimensions }: DayBarProps): ReactNode {
           { backgroundColor: fills[intensity - 1] },
         ]}
       >
-        <Text
-          variant="captionBold"
-          maxFontSizeMultiplier={maxFontScale}
-          style={{ color: onFills[intensity - 1] }}
-        >
+        <Text variant="captionBold" style={{ color: onFills[intensity - 1] }}>
           {intensity}
         </Text>
       </View>
@@ -114,7 +120,7 @@ function DayBar({ checkIn, dimensions }: DayBarProps): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', marginHorizontal: -SPACING.sm },
-  column: { flex: 1, gap: SPACING.xs },
+  column: { gap: SPACING.xs },
   plot: { alignItems: 'center', justifyContent: 'flex-end', gap: GLYPH_GAP },
   bar: { alignItems: 'center', paddingTop: 2 },
   blank: { height: 3, borderRadius: RADIUS.pill },

@@ -3,9 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/empty-state';
 import { ErrorState } from '@/components/ui/error-state';
-import { PullToRefresh } from '@/components/ui/pull-to-refresh';
 import { RetryNotice } from '@/components/ui/retry-notice';
-import { Screen } from '@/components/ui/screen';
 import { addDays } from '@/domain/days';
 import { useViewedMarker } from '@/hooks/use-viewed-marker';
 import { useGetClientDayRangeQuery } from '@/store/api/client-journal';
@@ -25,10 +23,8 @@ interface SummaryTabProps extends TabProps {
 export function SummaryTab({
   client: { clientId, linkId },
   today,
-  header,
-  intro,
   dayCount,
-  refetchClient,
+  refresh,
   onChangeDayCount,
   onOpenThoughtLog,
   onShowEntries,
@@ -39,7 +35,6 @@ export function SummaryTab({
   useViewedMarker(linkId, query);
   const { currentData: history, error, isFetching } = query;
   const hasEntries = history && history.checkIns.length + history.thoughtLogs.length > 0;
-  const refresh = (): Promise<unknown> => Promise.all([query.refetch(), refetchClient()]);
   const retryProps = { error, onRetry: refresh, isRetrying: isFetching };
 
   function renderCharts(): ReactNode {
@@ -59,8 +54,7 @@ export function SummaryTab({
   }
 
   return (
-    <Screen header={header} refreshControl={<PullToRefresh onRefresh={refresh} />}>
-      {intro}
+    <>
       {history && error && <RetryNotice message={t('clientDetail.stale')} {...retryProps} />}
       <PeriodCard {...period} onChangeDayCount={onChangeDayCount}>
         {renderCharts()}
@@ -68,6 +62,6 @@ export function SummaryTab({
       {hasEntries && (
         <PeriodEntries {...history} today={today} onOpenThoughtLog={onOpenThoughtLog} />
       )}
-    </Screen>
+    </>
   );
 }

@@ -1,5 +1,3 @@
-import type { ReactElement } from 'react';
-
 import type { ClientSummary } from '@/types/api';
 
 /** What the Summary, Calendar and Entries tabs of a client have in common. */
@@ -7,10 +5,7 @@ export interface TabProps {
   client: ClientSummary;
   /** The client's current day. */
   today: string;
-  /** Stays in place. */
-  header: ReactElement;
-  /** The client's name and the tabs. It scrolls away, which leaves room for large text. */
-  intro: ReactElement;
-  refetchClient: () => Promise<unknown>;
+  /** Refetches the client and whatever is shown of the journal. It never rejects. */
+  refresh: () => Promise<unknown>;
   onOpenThoughtLog: (id: string) => void;
 }

@@ -10,6 +10,7 @@ import { compareThoughtLogs } from '@/domain/thought-log';
 import type { ApiError } from '@/services/api-error';
 import type { CheckInPage, History, ThoughtLog, ThoughtLogPage } from '@/types/api';
 
+import type { AppThunk } from '../types';
 import { baseApi } from './base-api';
 import { baseQuery, REFETCH_OPTIONS } from './base-query';
 
@@ -123,6 +124,14 @@ export function evictClientJournal(
       ({ data, originalArgs }) => data && matchesClient((originalArgs as ClientArgument).clientId),
     );
     if (holdsEntries) dispatch(clientJournalApi.util.resetApiState());
+  };
+}
+
+/** Refetches the subscribed queries of `clientId`, and resolves once they have settled. */
+export function refetchClientJournal(clientId: string): AppThunk {
+  return async (dispatch) => {
+    dispatch(clientJournalApi.util.invalidateTags([{ type: 'Journal', id: clientId }]));
+    await Promise.all(dispatch(clientJournalApi.util.getRunningQueriesThunk()));
   };
 }
 

@@ -7,32 +7,43 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { ErrorState } from '@/components/ui/error-state';
 import { PullToRefresh } from '@/components/ui/pull-to-refresh';
 import { RetryNotice } from '@/components/ui/retry-notice';
-import { ScreenFrame, screenStyles } from '@/components/ui/screen';
+import { screenStyles } from '@/components/ui/screen';
 import { Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
 import { useClientTimeline, type ClientTimeline } from '@/hooks/use-client-timeline';
+import type { ScrollIntoView } from '@/hooks/use-scroll-into-view';
 import { useViewedMarker } from '@/hooks/use-viewed-marker';
 
 import type { TabProps } from './tab-props';
 import { TimelineRow } from './timeline-row';
 
-/** Every check-in and thought log by day, newest first. */
-export function EntriesTab({
+interface JournalListProps extends TabProps {
+  /** Whether every check-in and thought log follows `children`, by day and newest first. */
+  hasTimeline: boolean;
+  listProps: ScrollIntoView['listProps'];
+  children: ReactNode;
+}
+
+/**
+ * The scrolling page of all three tabs. With a scroll view for each, a switch would remount the
+ * tab control, and a screen reader would lose its focus.
+ */
+export function JournalList({
   client: { clientId, linkId },
   today,
-  header,
-  intro,
-  refetchClient,
+  refresh,
   onOpenThoughtLog,
-}: TabProps): ReactNode {
+  hasTimeline,
+  listProps,
+  children,
+}: JournalListProps): ReactNode {
   const { t } = useTranslation();
   const bottomInset = useBottomInset();
-  const timeline = useClientTimeline(clientId);
+  const timeline = useClientTimeline(clientId, { skip: !hasTimeline });
   useViewedMarker(linkId, timeline);
   const { entries, error, isLoadMoreError, isFetching, loadMore } = timeline;
-  const refresh = (): Promise<unknown> => Promise.all([timeline.refetch(), refetchClient()]);
   const retryProps = { error, onRetry: refresh, isRetrying: isFetching };
   const isStale = Boolean(entries && error) && !isLoadMoreError;
 
@@ -48,38 +59,38 @@ export function EntriesTab({
   }
 
   return (
-    <ScreenFrame header={header}>
-      <FlatList
-        tabIndex={0}
-        data={entries}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item, index }) => (
-          <TimelineRow
-            entry={item}
-            isFirstOfDay={entries?.[index - 1]?.day !== item.day}
-            today={today}
-            onOpenThoughtLog={onOpenThoughtLog}
-          />
-        )}
-        ListHeaderComponent={
-          <View style={styles.header}>
-            {intro}
-            {isStale && <RetryNotice message={t('clientDetail.stale')} {...retryProps} />}
-          </View>
-        }
-        ListEmptyComponent={renderPlaceholder()}
-        ListFooterComponent={entries?.length ? <TimelineEnd {...timeline} /> : null}
-        // A request made during a refetch would be dropped. After a failure only Retry loads again.
-        onEndReached={error || isFetching ? undefined : loadMore}
-        onEndReachedThreshold={1}
-        refreshControl={<PullToRefresh onRefresh={refresh} />}
-        contentContainerStyle={[
-          screenStyles.content,
-          styles.list,
-          { paddingBottom: SPACING.screen + bottomInset },
-        ]}
-      />
-    </ScreenFrame>
+    <FlatList
+      {...listProps}
+      tabIndex={0}
+      data={entries}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item, index }) => (
+        <TimelineRow
+          entry={item}
+          isFirstOfDay={entries?.[index - 1]?.day !== item.day}
+          today={today}
+          onOpenThoughtLog={onOpenThoughtLog}
+        />
+      )}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {children}
+          {isStale && <RetryNotice message={t('clientDetail.stale')} {...retryProps} />}
+        </View>
+      }
+      ListHeaderComponentStyle={!hasTimeline && styles.fill}
+      ListEmptyComponent={hasTimeline ? renderPlaceholder() : null}
+      ListFooterComponent={entries?.length ? <TimelineEnd {...timeline} /> : null}
+      // A request made during a refetch would be dropped. After a failure only Retry loads again.
+      onEndReached={error || isFetching ? undefined : loadMore}
+      onEndReachedThreshold={1}
+      refreshControl={<PullToRefresh onRefresh={refresh} />}
+      contentContainerStyle={[
+        screenStyles.content,
+        styles.list,
+        { paddingBottom: SPACING.screen + bottomInset },
+      ]}
+    />
   );
 }
 
@@ -117,6 +128,7 @@ function TimelineSkeleton({ rowCount }: { rowCount: number }): ReactNode {
 const styles = StyleSheet.create({
   // A virtualised list does not count gaps in its offsets, so the rows have padding instead.
   list: { gap: 0 },
-  header: { gap: SPACING.lg },
+  fill: { flexGrow: 1 },
+  header: { flexGrow: 1, gap: SPACING.lg },
   end: { gap: 10, paddingTop: SPACING.card },
 });
