@@ -1,15 +1,16 @@
 /** What every read of the client's own journal shares: its account, its status and its merge. */
-import { getThoughtLogInput } from '@/domain/thought-log';
 import type { ApiRequest } from '@/services/api-client';
 import { toApiError } from '@/services/api-error';
 import type { ThoughtLog } from '@/types/api';
 
 import { withAccountStorage } from '../account-storage';
 import type { StorageTask } from '../account-storage';
+import { sendChange } from '../outbox/send-change';
 import { sendRequest } from '../send-request';
 import { selectAccessLevel, selectAccount } from '../session/slice';
 import type { AppThunk } from '../types';
 import { listStoredMonths, loadStoredMonths, updateCache } from './cache';
+import { listMissingChanges } from './missing-changes';
 import { requestChanged } from './slice';
 import type { JournalUpdate, RequestStatus } from './slice';
 
@@ -19,23 +20,6 @@ export interface Read {
   fetchJson<Result>(url: string, params?: ApiRequest['params']): Promise<Result>;
   /** `isCovered` selects the cached logs that the response should contain. */
   applyResponse(update: JournalUpdate, isCovered: (log: ThoughtLog) => boolean): Promise<void>;
-}
-
-/**
- * A response omits a log that was deleted, moved or saved after it, and one that a restored backup
- * lost. Sending the log again tells these apart, so the last copy is never erased on a guess.
- */
-function reconcileOmittedLog(thoughtLog: ThoughtLog): AppThunk<Promise<JournalUpdate>> {
-  return async (dispatch) => {
-    const data = getThoughtLogInput(thoughtLog);
-    try {
-      const request = { method: 'POST', url: '/thoughtlogs', data } as const;
-      return { thoughtLogs: [await dispatch(sendRequest<ThoughtLog>(request))] };
-    } catch (error) {
-      const isDeleted = toApiError(error).code === 'thought_log_deleted';
-      return isDeleted ? { deletedThoughtLogId: thoughtLog.id } : {};
-    }
-  };
 }
 
 export function startRead(): AppThunk<Read> {
@@ -53,10 +37,11 @@ export function startRead(): AppThunk<Read> {
       fetchJson: (url, params) => dispatch(sendRequest({ method: 'GET', url, params })),
       async applyResponse(update, isCovered) {
         await applyUpdate(update);
-        const receivedIds = new Set(update.thoughtLogs?.map(({ id }) => id));
-        for (const log of Object.values(getState().journal.thoughtLogs)) {
-          if (!isSignedIn() || !isCovered(log) || receivedIds.has(log.id)) continue;
-          await applyUpdate(await dispatch(reconcileOmittedLog(log)));
+        for (const change of listMissingChanges(getState().journal, update, isCovered)) {
+          // After a failure the next read finds the remaining changes again.
+          const outcome = isSignedIn() && (await dispatch(sendChange(change)).catch(() => null));
+          if (!outcome) return;
+          await applyUpdate(outcome.update);
         }
       },
     };

@@ -99,9 +99,10 @@ export const journalSlice = createSlice({
     },
     journalUpdated(state, { payload: update }: PayloadAction<JournalUpdate>) {
       mergeEntries(state, update);
-      if (update.deletedThoughtLogId) {
+      const { deletedIds } = state.thoughtList;
+      if (update.deletedThoughtLogId && !deletedIds.includes(update.deletedThoughtLogId)) {
         Reflect.deleteProperty(state.thoughtLogs, update.deletedThoughtLogId);
-        state.thoughtList.deletedIds.push(update.deletedThoughtLogId);
+        deletedIds.push(update.deletedThoughtLogId);
       }
       if (update.completesThoughtList) state.thoughtList.isComplete = true;
       if (update.completedMonth) state.months[update.completedMonth] = { isComplete: true };

@@ -4,10 +4,11 @@ import { getThoughtLogInput } from '@/domain/thought-log';
 import type { ApiRequest } from '@/services/api-client';
 import { RequestError, toApiError } from '@/services/api-error';
 import type { ApiError } from '@/services/api-error';
-import type { CheckIn, CheckInInput, ThoughtLog } from '@/types/api';
+import type { CheckIn, CheckInInput, ThoughtLog, ThoughtLogInput } from '@/types/api';
 
 import type { JournalUpdate } from '../journal/slice';
 import { sendRequest } from '../send-request';
+import { selectToken } from '../session/slice';
 import type { AppThunk } from '../types';
 import type { Change, Refusal } from './items';
 
@@ -28,6 +29,23 @@ function sendEntry<Entry extends { updatedAt: string }>(
   };
 }
 
+/** A deleted log answers `thought_log_deleted`, so `not_found` means that a restore lost it. */
+function sendThoughtLog(data: ThoughtLogInput, isEdit: boolean): AppThunk<Promise<ThoughtLog>> {
+  return async (dispatch, getState) => {
+    const token = selectToken(getState());
+    const createLog = () =>
+      dispatch(sendEntry<ThoughtLog>({ method: 'POST', url: '/thoughtlogs', data }));
+    if (!isEdit) return createLog();
+    const url = `/thoughtlogs/${data.id}`;
+    return dispatch(sendEntry<ThoughtLog>({ method: 'PUT', url, data })).catch((error: unknown) => {
+      if (toApiError(error).code !== 'not_found') throw error;
+      // Another account may have signed in during the request.
+      if (selectToken(getState()) !== token) throw new RequestError({ code: 'session_expired' });
+      return createLog();
+    });
+  };
+}
+
 function applyChange(change: Change): AppThunk<Promise<JournalUpdate>> {
   return async (dispatch) => {
     switch (change.type) {
@@ -38,10 +56,7 @@ function applyChange(change: Change): AppThunk<Promise<JournalUpdate>> {
       }
       case 'saveThoughtLog': {
         const data = getThoughtLogInput(change.thoughtLog);
-        const request: ApiRequest = change.cachedMonth
-          ? { method: 'PUT', url: `/thoughtlogs/${data.id}`, data }
-          : { method: 'POST', url: '/thoughtlogs', data };
-        return { thoughtLogs: [await dispatch(sendEntry<ThoughtLog>(request))] };
+        return { thoughtLogs: [await dispatch(sendThoughtLog(data, change.cachedMonth !== null))] };
       }
       case 'deleteThoughtLog': {
         const url = `/thoughtlogs/${change.thoughtLogId}`;
@@ -67,11 +82,11 @@ function classifyError(change: Change, { code, serverTime }: ApiError): Outcome 
     const clockReading = { serverTime, deviceTime: createTimestamp() };
     return { update: {}, refusal: { cause: 'clockSkew', clockReading } };
   }
-  const isLogAbsent = code === 'thought_log_deleted' || code === 'not_found';
-  if (isLogAbsent && change.type === 'saveThoughtLog') {
+  if (code === 'thought_log_deleted' && change.type === 'saveThoughtLog') {
     const update = { deletedThoughtLogId: change.thoughtLog.id };
     return { update, refusal: { cause: 'deletedElsewhere' } };
   }
+  const isLogAbsent = code === 'thought_log_deleted' || code === 'not_found';
   if (isLogAbsent && change.type === 'deleteThoughtLog') {
     return { update: { deletedThoughtLogId: change.thoughtLogId }, refusal: null };
   }
