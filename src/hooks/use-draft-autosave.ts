@@ -1,41 +1,46 @@
-import { useCallback, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
-import type { ThoughtLogFields } from '@/domain/thought-log';
-import { FIRST_STEP, hasAnswers } from '@/domain/thought-log-wizard';
 import { createCoalescingQueue } from '@/services/task-queues';
-import { discardThoughtDraft, saveThoughtDraft } from '@/store/thought-draft';
+import type { DraftContent } from '@/store/thought-draft';
+import type { AppThunk } from '@/store/types';
 
 import { useAppDispatch } from './use-store';
 
-export interface DraftAutosave {
-  saveDraft: (step: number, fields: ThoughtLogFields) => void;
-  /** Whether the latest write failed, so that the text exists only on screen. */
-  hasFailed: boolean;
+interface DraftAutosaveOptions {
+  /** Null when there is nothing to keep. */
+  content: DraftContent | null;
+  saveDraft: (content: DraftContent) => AppThunk;
+  discardDraft: () => AppThunk;
 }
 
 /**
- * Writes the draft `id` on every change. A delay would lose text when the process is killed, so
- * changes made during a write share the next one instead.
+ * Writes `content` on every change. A delay would lose text when the process is killed, so changes
+ * made during a write share the next one instead. `hasFailed` means that the latest write failed.
  */
-export function useDraftAutosave(id: string): DraftAutosave {
+export function useDraftAutosave({ content, saveDraft, discardDraft }: DraftAutosaveOptions): {
+  hasFailed: boolean;
+} {
   const dispatch = useAppDispatch();
   const [enqueueWrite] = useState(createCoalescingQueue);
   const [hasFailed, setHasFailed] = useState(false);
-  const latestAction = useRef(discardThoughtDraft());
+  const latestAction = useRef(discardDraft());
 
-  const saveDraft = useCallback(
-    (step: number, fields: ThoughtLogFields) => {
-      const isEmpty = step === FIRST_STEP && !hasAnswers(fields);
-      latestAction.current = isEmpty
-        ? discardThoughtDraft()
-        : saveThoughtDraft({ id, step, fields });
-      enqueueWrite(() => dispatch(latestAction.current)).then(
-        () => setHasFailed(false),
-        () => setHasFailed(true),
-      );
-    },
-    [dispatch, enqueueWrite, id],
-  );
+  const writeDraft = useEffectEvent(() => {
+    latestAction.current = content ? saveDraft(content) : discardDraft();
+    enqueueWrite(() => dispatch(latestAction.current)).then(
+      () => setHasFailed(false),
+      () => setHasFailed(true),
+    );
+  });
 
-  return { saveDraft, hasFailed };
+  // Opening the wizard is no change, so it neither creates a draft nor moves its time.
+  const serializedContent = JSON.stringify(content);
+  const writtenContent = useRef(serializedContent);
+  useEffect(() => {
+    if (serializedContent === writtenContent.current) return;
+    writtenContent.current = serializedContent;
+    writeDraft();
+  }, [serializedContent]);
+
+  return { hasFailed };
 }

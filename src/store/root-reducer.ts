@@ -4,6 +4,7 @@ import { baseApi } from './api/base-api';
 import { clientJournalApi } from './api/client-journal';
 import { checkInDraftSlice } from './check-in-draft';
 import { connectivitySlice } from './connectivity';
+import { editDraftsSlice } from './edit-drafts';
 import { journalSlice } from './journal/slice';
 import { outboxSlice } from './outbox/slice';
 import { preferencesSlice } from './preferences';
@@ -20,6 +21,7 @@ export const rootReducer = combineSlices(
   journalSlice,
   checkInDraftSlice,
   thoughtDraftSlice,
+  editDraftsSlice,
   baseApi,
   clientJournalApi,
 );

@@ -32,13 +32,19 @@ export const thoughtDraftSlice = createSlice({
 export const { thoughtDraftChanged } = thoughtDraftSlice.actions;
 export const selectThoughtDraft = thoughtDraftSlice.selectSlice;
 
-/** Does nothing for the id of a saved log, so neither an edit nor a late call makes a draft. */
-export function saveThoughtDraft({ id, step, fields }: Omit<ThoughtDraft, 'savedAt'>): AppThunk {
+export type DraftContent = Omit<ThoughtDraft, 'savedAt'>;
+
+export function createDraft({ id, step, fields }: DraftContent): ThoughtDraft {
   // The store freezes what it holds, and the form goes on changing its own objects.
   const emotions = fields.emotions.map((rating) => ({ ...rating }));
-  const draft = { id, step, fields: { ...fields, emotions }, savedAt: createTimestamp() };
+  return { id, step, fields: { ...fields, emotions }, savedAt: createTimestamp() };
+}
+
+/** Does nothing for the id of a saved log, so that a late call does not restore its draft. */
+export function saveThoughtDraft(content: DraftContent): AppThunk {
+  const draft = createDraft(content);
   return withCurrentStorage(async (storage, dispatch, getState) => {
-    if (selectThoughtLog(getState(), id)) return;
+    if (selectThoughtLog(getState(), draft.id)) return;
     await storage.writeRecord(THOUGHT_DRAFT_RECORD_NAME, draft);
     dispatch(thoughtDraftChanged(draft));
   });

@@ -12,17 +12,26 @@ import { SPACING } from '@/constants/theme';
 import { useDraftSummary } from '@/hooks/use-draft-summary';
 import { useAppSelector } from '@/hooks/use-store';
 import { useToast } from '@/hooks/use-toast';
+import { selectEditDrafts } from '@/store/edit-drafts';
 import { selectThoughtDraft, type ThoughtDraft } from '@/store/thought-draft';
 
-import { DiscardDraftDialog } from './discard-draft-dialog';
+import { DiscardDraftDialog, type DraftKind } from './discard-draft-dialog';
 
-/** Reads the draft itself, so that typing in the wizard does not render the list beneath it. */
-export function DraftCard(): ReactNode {
+/** Reads the drafts itself, so that typing in the wizard does not render the list beneath it. */
+export function DraftCards(): ReactNode {
   const draft = useAppSelector(selectThoughtDraft);
-  return draft && <DraftActions draft={draft} />;
+  const editDrafts = useAppSelector(selectEditDrafts);
+  return (
+    <>
+      {draft && <DraftCard kind="draft" draft={draft} />}
+      {editDrafts.map((editDraft) => (
+        <DraftCard key={editDraft.id} kind="editDraft" draft={editDraft} />
+      ))}
+    </>
+  );
 }
 
-function DraftActions({ draft }: { draft: ThoughtDraft }): ReactNode {
+function DraftCard({ kind, draft }: { kind: DraftKind; draft: ThoughtDraft }): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
   const showToast = useToast();
@@ -33,12 +42,14 @@ function DraftActions({ draft }: { draft: ThoughtDraft }): ReactNode {
     <Card background="primaryContainer" style={styles.card}>
       <Touchable
         role="button"
-        onPress={() => router.navigate('/thought-log/new')}
+        onPress={() =>
+          router.navigate(kind === 'draft' ? '/thought-log/new' : `/thought-log/${draft.id}/edit`)
+        }
         style={styles.resume}
       >
         <Icon name="document-text-outline" color="primary" />
         <View style={styles.labels}>
-          <Text variant="bodyBold">{t('thoughts.draft.resume')}</Text>
+          <Text variant="bodyBold">{t(`thoughts.${kind}.resume`)}</Text>
           <Text variant="small" color="textSecondary">
             {summary}
           </Text>
@@ -48,12 +59,14 @@ function DraftActions({ draft }: { draft: ThoughtDraft }): ReactNode {
         icon="trash-outline"
         size={20}
         color="textSecondary"
-        label={t('thoughts.draft.discard')}
+        label={t(`thoughts.${kind}.discard`)}
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (
         <DiscardDraftDialog
-          onDiscarded={() => showToast(t('thoughts.draft.discarded'))}
+          kind={kind}
+          id={draft.id}
+          onDiscarded={() => showToast(t(`thoughts.${kind}.discarded`))}
           onCancel={() => setIsConfirming(false)}
         />
       )}

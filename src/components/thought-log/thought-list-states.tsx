@@ -3,9 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
-import { Notice } from '@/components/ui/notice';
+import { RetryNotice } from '@/components/ui/retry-notice';
 import { Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
 import { SPACING } from '@/constants/theme';
 import type { LoadStatus } from '@/store/journal';
@@ -81,13 +80,11 @@ export function ThoughtListEnd({ status, onRetry }: ThoughtListEndProps): ReactN
   }
   const isOffline = status === 'notOnPhone';
   return (
-    <Notice
-      tone={isOffline ? 'neutral' : 'warning'}
-      icon={isOffline ? 'cloud-offline-outline' : 'alert-circle-outline'}
+    <RetryNotice
       message={t(isOffline ? 'thoughts.list.offline' : 'thoughts.list.incomplete')}
-    >
-      <Button variant="surface" size="compact" label={t('common.retry')} onPress={onRetry} />
-    </Notice>
+      error={isOffline ? { code: 'offline' } : undefined}
+      onRetry={onRetry}
+    />
   );
 }
 

@@ -15,11 +15,11 @@ import { useThoughtList } from '@/hooks/use-thought-list';
 import { useToday } from '@/hooks/use-today';
 import type { ThoughtLogEntry } from '@/store/journal';
 
-import { DraftCard } from './draft-card';
+import { DraftCards } from './draft-card';
 import { ThoughtListEnd, ThoughtListPlaceholder } from './thought-list-states';
 import { ThoughtLogCard } from './thought-log-card';
 
-/** The client's thought logs by month, under the draft, with the floating button for a new one. */
+/** The client's thought logs by month, under the drafts, with the floating button for a new one. */
 export function ThoughtList(): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
@@ -49,7 +49,7 @@ export function ThoughtList(): ReactNode {
           </View>
         )}
         stickySectionHeadersEnabled={false}
-        ListHeaderComponent={DraftCard}
+        ListHeaderComponent={DraftCards}
         ListEmptyComponent={
           <ThoughtListPlaceholder status={status} onCreate={openWizard} onRetry={refresh} />
         }

@@ -7,6 +7,7 @@ import { ConfirmEmailPrompt } from '@/components/account/confirm-email-prompt';
 import { ClientHeader } from '@/components/help/client-header';
 import { SharingNote } from '@/components/journal/sharing-note';
 import { ReminderPrompt } from '@/components/reminder/reminder-prompt';
+import { UnreadableNotice } from '@/components/sync/unreadable-notice';
 import { UnsentSummary } from '@/components/sync/unsent-summary';
 import { ActionCard } from '@/components/ui/action-card';
 import { Avatar } from '@/components/ui/avatar';
@@ -67,6 +68,7 @@ export function TodayScreen(): ReactNode {
       {!isOnline && (
         <Notice tone="neutral" icon="cloud-offline-outline" message={t('checkIn.today.offline')} />
       )}
+      <UnreadableNotice />
       <UnsentSummary today={today} />
       <ReminderPrompt />
       <ThoughtLogShortcut />

@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/text';
 import { RADIUS, SPACING } from '@/constants/theme';
 import type { CheckInContent } from '@/domain/check-in';
 import { useDateFormat } from '@/hooks/use-date-format';
-import { useIntensityName } from '@/hooks/use-intensity-name';
+import { useDayDescription } from '@/hooks/use-day-description';
 import { useTheme } from '@/hooks/use-theme';
 
 const GLYPH_SIZE = 34;
@@ -26,18 +26,11 @@ export function WeekDay({ day, checkIn, isToday, isKnown }: WeekDayProps): React
   const { t } = useTranslation();
   const theme = useTheme();
   const formatDate = useDateFormat();
-  const getIntensityName = useIntensityName();
-  const date = formatDate(day, 'weekdayDayMonth');
-  const label = checkIn
-    ? t('checkIn.week.day', {
-        date,
-        emotion: t(`emotions.names.${checkIn.emotion}`),
-        intensity: t('emotions.intensityValue', {
-          name: getIntensityName(checkIn.intensity),
-          intensity: checkIn.intensity,
-        }),
-      })
-    : t(isKnown ? 'checkIn.week.emptyDay' : 'checkIn.week.unknownDay', { date });
+  const describeDay = useDayDescription();
+  const label =
+    checkIn || isKnown
+      ? describeDay(day, checkIn)
+      : t('checkIn.week.unknownDay', { date: formatDate(day, 'weekdayDayMonth') });
   const todayColor = checkIn ? theme.emotions[checkIn.emotion].fills[0] : theme.background;
 
   return (

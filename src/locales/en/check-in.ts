@@ -19,8 +19,6 @@ export const checkIn = {
   },
   week: {
     title: 'Your last 7 days',
-    day: '{{date}}: {{emotion}}, {{intensity}}',
-    emptyDay: '{{date}}: no check-in',
     unknownDay: '{{date}}: not on this phone yet',
     empty: 'Each check-in will show here. Any day is a good day to start.',
     unavailable: 'Your earlier days are not on this phone yet.',

@@ -41,6 +41,13 @@ export const sync = {
     pending_other: '{{count}} entries are waiting to be sent',
     pendingDescription: 'Safe on this phone until then',
   },
+  unreadable: {
+    title_one: '{{count}} entry could not be read',
+    title_other: '{{count}} entries could not be read',
+    message_one: '{{entries}}. It was damaged on this phone before it could be sent.',
+    message_other: '{{entries}}. They were damaged on this phone before they could be sent.',
+    checkIn: 'Check-in of {{date}}',
+  },
   unsent: {
     title: 'Not sent yet',
     description: 'These are safe on this phone, but not in your account yet.',

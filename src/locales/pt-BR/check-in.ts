@@ -21,8 +21,6 @@ export const checkIn: typeof english = {
   },
   week: {
     title: 'Seus últimos 7 dias',
-    day: '{{date}}: {{emotion}}, {{intensity}}',
-    emptyDay: '{{date}}: sem check-in',
     unknownDay: '{{date}}: ainda não está neste celular',
     empty: 'Cada check-in vai aparecer aqui. Qualquer dia é bom para começar.',
     unavailable: 'Seus dias anteriores ainda não estão neste celular.',

@@ -43,6 +43,13 @@ export const sync: typeof english = {
     pending_other: '{{count}} registros aguardando envio',
     pendingDescription: 'Até lá, tudo fica neste celular',
   },
+  unreadable: {
+    title_one: 'Não deu para ler {{count}} registro',
+    title_other: 'Não deu para ler {{count}} registros',
+    message_one: '{{entries}}. Os dados foram danificados neste celular antes do envio.',
+    message_other: '{{entries}}. Os dados foram danificados neste celular antes do envio.',
+    checkIn: 'Check-in de {{date}}',
+  },
   unsent: {
     title: 'Ainda não enviados',
     description: 'Estão guardados neste celular, mas ainda não na sua conta.',

@@ -1,6 +1,7 @@
 export {
   applyClockCorrection,
   discardEntry,
+  discardUnreadableEntries,
   previewClockCorrection,
   retryEntry,
   saveThoughtLogAsNew,

@@ -6,6 +6,7 @@ import type { AccountStorage } from '@/services/storage/account-storage';
 import type { ErrorCode } from '@/types/api';
 
 export const OUTBOX_PREFIX = 'outbox/';
+const CHECK_IN_PREFIX = `${OUTBOX_PREFIX}check-in/`;
 
 /** `cachedMonth` is the month of the log's confirmed copy, or null if it was never confirmed. */
 export type Change =
@@ -27,7 +28,12 @@ export interface OutboxItem {
 }
 
 export function getCheckInKey(day: string): string {
-  return `${OUTBOX_PREFIX}check-in/${day}`;
+  return CHECK_IN_PREFIX + day;
+}
+
+/** The day that `key` names, or null for a thought log's key. */
+export function getCheckInDay(key: string): string | null {
+  return key.startsWith(CHECK_IN_PREFIX) ? key.slice(CHECK_IN_PREFIX.length) : null;
 }
 
 export function getThoughtLogKey(id: string): string {
@@ -45,12 +51,20 @@ export function getChangeKey(change: Change): string {
   }
 }
 
-/** Oldest first. A corrupt record is skipped and left in storage. */
-export async function readOutbox(storage: AccountStorage): Promise<OutboxItem[]> {
-  const items = await Promise.all(
-    storage.listNames(OUTBOX_PREFIX).map((name) => storage.readRecord<OutboxItem>(name)),
-  );
-  return items
-    .filter((item) => item !== null)
-    .sort((first, second) => Date.parse(first.queuedAt) - Date.parse(second.queuedAt));
+export interface StoredOutbox {
+  /** Oldest first. */
+  items: OutboxItem[];
+  /** Corrupt records. They stay in storage until the user discards or replaces them. */
+  unreadableKeys: string[];
+}
+
+export async function readOutbox(storage: AccountStorage): Promise<StoredOutbox> {
+  const keys = storage.listNames(OUTBOX_PREFIX);
+  const records = await Promise.all(keys.map((key) => storage.readRecord<OutboxItem>(key)));
+  return {
+    items: records
+      .filter((item) => item !== null)
+      .sort((first, second) => Date.parse(first.queuedAt) - Date.parse(second.queuedAt)),
+    unreadableKeys: keys.filter((_key, index) => records[index] === null),
+  };
 }

@@ -17,7 +17,7 @@ import { getChangeKey } from './items';
 import type { Change } from './items';
 import { queueChange, removeItem } from './persistence';
 import { editOutbox, selectCheckInUpdatedAt, selectThoughtLogUpdatedAt } from './save-entries';
-import { selectOutboxItem } from './slice';
+import { selectOutboxItem, selectUnreadableKeys } from './slice';
 
 export interface ClockCorrection {
   /** The day that the entry moves to. */
@@ -44,6 +44,12 @@ export function retryEntry(key: string): AppThunk {
 export function discardEntry(key: string): AppThunk {
   return editOutbox(async (storage, dispatch, getState) => {
     if (selectOutboxItem(getState(), key)?.refusal) await dispatch(removeItem(storage, key));
+  });
+}
+
+export function discardUnreadableEntries(): AppThunk {
+  return editOutbox(async (storage, dispatch, getState) => {
+    for (const key of selectUnreadableKeys(getState())) await dispatch(removeItem(storage, key));
   });
 }
 

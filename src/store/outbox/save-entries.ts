@@ -7,6 +7,7 @@ import type { ThoughtLogFields } from '@/domain/thought-log';
 
 import { withCurrentStorage } from '../account-storage';
 import type { StorageTask } from '../account-storage';
+import { discardEditDraft } from '../edit-drafts';
 import { loadStoredMonths } from '../journal/cache';
 import { discardThoughtDraft, selectThoughtDraft } from '../thought-draft';
 import type { AppThunk, RootState } from '../types';
@@ -86,8 +87,16 @@ export function saveThoughtLog({ id, fields }: { id: string; fields: ThoughtLogF
 
 /** The deletion is sent even for an unconfirmed log, whose response may have been lost. */
 export function deleteThoughtLog(thoughtLogId: string): AppThunk {
-  return editOutbox((storage, dispatch, getState) => {
-    const cachedMonth = selectCachedMonth(getState(), thoughtLogId);
-    return dispatch(queueChange(storage, { type: 'deleteThoughtLog', thoughtLogId, cachedMonth }));
-  });
+  return async (dispatch, getState) => {
+    await dispatch(
+      editOutbox((storage) => {
+        const cachedMonth = selectCachedMonth(getState(), thoughtLogId);
+        return dispatch(
+          queueChange(storage, { type: 'deleteThoughtLog', thoughtLogId, cachedMonth }),
+        );
+      }),
+    );
+    // The log is deleted even if its unsaved edit cannot be removed.
+    await dispatch(discardEditDraft(thoughtLogId)).catch(() => undefined);
+  };
 }

@@ -3,7 +3,9 @@ import { toApiError } from '@/services/api-error';
 import type { AuthSession } from '@/types/api';
 
 import { withCurrentStorage } from '../account-storage';
+import { EDIT_DRAFT_PREFIX } from '../edit-drafts';
 import { OUTBOX_PREFIX } from '../outbox/items';
+import { PREFERENCES_RECORD_NAME } from '../preferences';
 import { THOUGHT_DRAFT_RECORD_NAME } from '../thought-draft';
 import type { AppThunk, ThunkExtra } from '../types';
 import {
@@ -83,15 +85,21 @@ export function checkInactiveAccounts(): AppThunk {
   };
 }
 
-/** Needs no connection. Unsent entries and the draft stay, encrypted, until the next sign-in. */
+/** Needs no connection. Unsent entries and thought drafts stay, encrypted, for the next sign-in. */
 export function signOut(reason: SignOutReason | null = null): AppThunk {
   return async (dispatch, _getState, extra) => {
     await dispatch(
       withCurrentStorage(async (storage) => {
         const isUnsent = (name: string) =>
-          name.startsWith(OUTBOX_PREFIX) || name === THOUGHT_DRAFT_RECORD_NAME;
-        await storage.removeRecords(storage.listNames().filter((name) => !isUnsent(name)));
+          name.startsWith(OUTBOX_PREFIX) ||
+          name.startsWith(EDIT_DRAFT_PREFIX) ||
+          name === THOUGHT_DRAFT_RECORD_NAME;
+        await storage.removeRecords(
+          storage.listNames().filter((name) => !isUnsent(name) && name !== PREFERENCES_RECORD_NAME),
+        );
         await extra.deviceStorage.deactivateCurrentSession();
+        // The app lock's setting goes last, or an interrupted sign-out would bypass the lock.
+        await storage.removeRecords([PREFERENCES_RECORD_NAME]).catch(() => undefined);
         await clearReminderAndExports(extra);
         dispatch(sessionEnded({ reason }));
       }),

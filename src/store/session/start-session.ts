@@ -5,6 +5,7 @@ import type { AuthSession } from '@/types/api';
 
 import { CHECK_IN_DRAFT_RECORD_NAME, checkInDraftChanged } from '../check-in-draft';
 import type { CheckInDraft } from '../check-in-draft';
+import { editDraftsRestored, readEditDrafts } from '../edit-drafts';
 import { readJournal } from '../journal/cache';
 import { journalRestored } from '../journal/slice';
 import { getThoughtLogKey, OUTBOX_PREFIX, readOutbox } from '../outbox/items';
@@ -27,21 +28,24 @@ function loadAccount(session: AuthSession): AppThunk {
   return async (dispatch, _getState, { deviceStorage }) => {
     const storage = await deviceStorage.openAccount(session.account.id);
     const currentMonth = getMonth(getToday());
-    const [preferences, outboxItems, checkInDraft, draft, journal] = await Promise.all([
+    const [preferences, outbox, checkInDraft, draft, editDrafts, journal] = await Promise.all([
       readPreferences(storage),
       readOutbox(storage),
       storage.readRecord<CheckInDraft>(CHECK_IN_DRAFT_RECORD_NAME),
       storage.readRecord<ThoughtDraft>(THOUGHT_DRAFT_RECORD_NAME),
+      readEditDrafts(storage),
       readJournal(storage, [currentMonth, addMonths(currentMonth, -1)]),
     ]);
     // The process may have died between queueing a log and removing its draft.
-    const isDraftSaved = draft && outboxItems.some(({ key }) => key === getThoughtLogKey(draft.id));
+    const isDraftSaved =
+      draft && outbox.items.some(({ key }) => key === getThoughtLogKey(draft.id));
     if (isDraftSaved) await storage.removeRecords([THOUGHT_DRAFT_RECORD_NAME]);
 
     dispatch(preferencesChanged(preferences));
-    dispatch(outboxRestored(outboxItems));
+    dispatch(outboxRestored(outbox));
     dispatch(checkInDraftChanged(checkInDraft));
     dispatch(thoughtDraftChanged(isDraftSaved ? null : draft));
+    dispatch(editDraftsRestored(editDrafts));
     dispatch(journalRestored(journal));
     dispatch(sessionStarted(session));
   };

@@ -1,17 +1,23 @@
 import { useRouter } from 'expo-router';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { createEmptyThoughtLogFields } from '@/domain/thought-log';
+import { FIRST_STEP, hasAnswers } from '@/domain/thought-log-wizard';
 import { useAdapters } from '@/hooks/use-adapters';
 import { useDraftAutosave } from '@/hooks/use-draft-autosave';
 import { useDraftSummary } from '@/hooks/use-draft-summary';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { useThoughtWizard } from '@/hooks/use-thought-wizard';
 import { saveThoughtLog } from '@/store/outbox';
-import { selectThoughtDraft, type ThoughtDraft } from '@/store/thought-draft';
+import {
+  discardThoughtDraft,
+  saveThoughtDraft,
+  selectThoughtDraft,
+  type ThoughtDraft,
+} from '@/store/thought-draft';
 
 import { DiscardDraftDialog } from '../discard-draft-dialog';
 import { WizardScreen } from './wizard-screen';
@@ -26,22 +32,17 @@ export function CreateWizard({ onRestart }: { onRestart: () => void }): ReactNod
   const [resumedDraft] = useState(storedDraft);
   const [id] = useState(() => resumedDraft?.id ?? cipher.generateUuid());
   const [initialFields] = useState(() => resumedDraft?.fields ?? createEmptyThoughtLogFields());
-  const { saveDraft, hasFailed } = useDraftAutosave(id);
   const wizard = useThoughtWizard({
     initialFields,
     initialStep: resumedDraft?.step,
     onSave: (fields) => dispatch(saveThoughtLog({ id, fields })),
   });
   const { step, fields } = wizard;
-
-  // Opening the wizard is no change, so it neither creates a draft nor moves its time.
-  const content = JSON.stringify({ step, fields });
-  const savedContent = useRef(content);
-  useEffect(() => {
-    if (content === savedContent.current) return;
-    savedContent.current = content;
-    saveDraft(step, fields);
-  }, [content, fields, saveDraft, step]);
+  const { hasFailed } = useDraftAutosave({
+    content: step === FIRST_STEP && !hasAnswers(fields) ? null : { id, step, fields },
+    saveDraft: saveThoughtDraft,
+    discardDraft: discardThoughtDraft,
+  });
 
   return (
     <WizardScreen
@@ -86,7 +87,12 @@ function ResumedDraftNotice({ draft, onDiscarded }: ResumedDraftNoticeProps): Re
         />
       </Notice>
       {isConfirming && (
-        <DiscardDraftDialog onDiscarded={onDiscarded} onCancel={() => setIsConfirming(false)} />
+        <DiscardDraftDialog
+          kind="draft"
+          id={draft.id}
+          onDiscarded={onDiscarded}
+          onCancel={() => setIsConfirming(false)}
+        />
       )}
     </>
   );

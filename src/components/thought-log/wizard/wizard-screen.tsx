@@ -24,6 +24,8 @@ interface WizardScreenProps {
   /** Whether closing the wizard would lose text. */
   hasUnsavedChanges: boolean;
   onSaved: () => void;
+  /** Called when the user leaves and drops the unsaved changes. */
+  onDiscard?: () => void;
   draftStatus?: string;
   /** Shown between the progress and the question. */
   children?: ReactNode;
@@ -34,6 +36,7 @@ export function WizardScreen({
   wizard,
   hasUnsavedChanges,
   onSaved,
+  onDiscard,
   draftStatus,
   children,
 }: WizardScreenProps): ReactNode {
@@ -79,7 +82,7 @@ export function WizardScreen({
       <RevealContext value={revealContent}>
         <StepContent key={step} wizard={wizard} draftStatus={draftStatus} />
       </RevealContext>
-      <LeaveDialog hasUnsavedChanges={hasUnsavedChanges && !isSaved} />
+      <LeaveDialog hasUnsavedChanges={hasUnsavedChanges && !isSaved} onDiscard={onDiscard} />
     </Screen>
   );
 }
