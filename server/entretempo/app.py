@@ -1,5 +1,6 @@
 """The application factory."""
 
+from collections.abc import Callable
 from typing import Any
 
 from apiflask import APIFlask
@@ -35,7 +36,7 @@ MAX_BODY_BYTES = 256 * 1024
 
 
 class PydanticJsonProvider(DefaultJSONProvider):
-    def response(self, body: object) -> Response:  # type: ignore[override]
+    def response(self, body: object) -> Response:
         """Encode with Pydantic, which is faster than the standard library."""
         return Response(to_json(body), mimetype=self.mimetype)
 
@@ -46,6 +47,10 @@ class Api(APIFlask):
         response = super().dispatch_request()
         db.session.commit()
         return response
+
+    def ensure_sync(self, func: Callable[..., Any]) -> Callable[..., Any]:
+        """No view or hook is async, so skip Flask's inspection of each one on every request."""
+        return func
 
     def log_exception(self, exc_info: Any) -> None:
         """Replace Flask's message, whose request path can hold an invitation code."""
