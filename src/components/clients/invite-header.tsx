@@ -3,8 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
-import { ScreenHeader } from '@/components/ui/screen-header';
-import { Heading } from '@/components/ui/text';
+import { ScreenHeader, TabHeading } from '@/components/ui/screen-header';
 
 interface InviteHeaderProps {
   title: string;
@@ -18,7 +17,7 @@ export function InviteHeader({ title, isListEmpty }: InviteHeaderProps): ReactNo
   const router = useRouter();
   return (
     <ScreenHeader
-      leading={<Heading>{title}</Heading>}
+      leading={<TabHeading title={title} />}
       trailing={
         <Button
           variant={isListEmpty ? 'secondary' : 'primary'}

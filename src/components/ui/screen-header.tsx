@@ -7,9 +7,13 @@ import { SIZES, SPACING } from '@/constants/theme';
 import { useGoBack } from '@/hooks/use-go-back';
 
 import { IconButton } from './icon-button';
+import { Heading } from './text';
+
+/** The longest tab name must fit on one line of the narrowest phone. */
+const MAX_TAB_HEADING_SCALE = 1.5;
 
 interface ScreenHeaderProps {
-  /** A `BackButton`, a tab's `Heading` or any short content. */
+  /** A `BackButton`, a `TabHeading` or any short content. */
   leading?: ReactNode;
   /** `HelpButton` on every screen that a client can see. */
   trailing?: ReactNode;
@@ -21,6 +25,14 @@ export function ScreenHeader({ leading, trailing }: ScreenHeaderProps): ReactNod
       <View style={styles.leading}>{leading}</View>
       <View style={styles.trailing}>{trailing}</View>
     </View>
+  );
+}
+
+export function TabHeading({ title }: { title: string }): ReactNode {
+  return (
+    <Heading numberOfLines={1} maxFontSizeMultiplier={MAX_TAB_HEADING_SCALE}>
+      {title}
+    </Heading>
   );
 }
 

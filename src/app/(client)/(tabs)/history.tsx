@@ -6,7 +6,7 @@ import { ClientHeader } from '@/components/help/client-header';
 import { JournalCalendar } from '@/components/history/journal-calendar';
 import { PullToRefresh } from '@/components/ui/pull-to-refresh';
 import { Screen } from '@/components/ui/screen';
-import { Heading } from '@/components/ui/text';
+import { TabHeading } from '@/components/ui/screen-header';
 import { useJournalMonth } from '@/hooks/use-journal';
 import { useMonthSelection } from '@/hooks/use-month-selection';
 import { useScrollIntoView } from '@/hooks/use-scroll-into-view';
@@ -21,7 +21,7 @@ export default function HistoryScreen(): ReactNode {
 
   return (
     <Screen
-      header={<ClientHeader leading={<Heading>{t('common.tabs.history')}</Heading>} />}
+      header={<ClientHeader leading={<TabHeading title={t('common.tabs.history')} />} />}
       refreshControl={<PullToRefresh onRefresh={journal.refresh} />}
       {...screenProps}
     >

@@ -11,7 +11,7 @@ import { SignOutRow } from '@/components/settings/sign-out-row';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
-import { Heading } from '@/components/ui/text';
+import { TabHeading } from '@/components/ui/screen-header';
 import { useAppSelector } from '@/hooks/use-store';
 import { selectAccount } from '@/store/session';
 
@@ -20,7 +20,7 @@ export default function ClientSettingsScreen(): ReactNode {
   const router = useRouter();
   const isEmailUnconfirmed = useAppSelector(selectAccount)?.emailConfirmed === false;
   return (
-    <Screen header={<ClientHeader leading={<Heading>{t('common.tabs.settings')}</Heading>} />}>
+    <Screen header={<ClientHeader leading={<TabHeading title={t('common.tabs.settings')} />} />}>
       <SharingCard />
       <ReminderSettings />
       <ListGroup title={t('settings.privacyGroup')}>

@@ -11,8 +11,7 @@ import { Footnote } from '@/components/ui/footnote';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
-import { ScreenHeader } from '@/components/ui/screen-header';
-import { Heading } from '@/components/ui/text';
+import { ScreenHeader, TabHeading } from '@/components/ui/screen-header';
 import { useAppSelector } from '@/hooks/use-store';
 import { selectAccount } from '@/store/session';
 
@@ -23,7 +22,7 @@ export default function PsychologistSettingsScreen(): ReactNode {
   if (!account) return null;
 
   return (
-    <Screen header={<ScreenHeader leading={<Heading>{t('common.tabs.settings')}</Heading>} />}>
+    <Screen header={<ScreenHeader leading={<TabHeading title={t('common.tabs.settings')} />} />}>
       <ActionCard
         leading={<Avatar name={account.displayName} />}
         title={account.displayName}
