@@ -1,7 +1,7 @@
 export const invitations = {
   create: 'New invitation',
   unnamed: 'No alias',
-  aliasNote: 'You can show this screen. The alias is not on it, or in the link.',
+  aliasNote: 'Safe to show: the alias is not here or in the link.',
   form: {
     description: 'A private link that connects one client to you.',
     adultsOnly: 'Only for people aged 18 or older.',

@@ -3,7 +3,7 @@ import type { invitations as english } from '../en/invitations';
 export const invitations: typeof english = {
   create: 'Novo convite',
   unnamed: 'Sem apelido',
-  aliasNote: 'Pode mostrar esta tela. O apelido não aparece nela nem no link.',
+  aliasNote: 'Pode mostrar: o apelido não está aqui nem no link.',
   form: {
     description: 'Um link particular que conecta uma pessoa a você.',
     adultsOnly: 'Só para pessoas com 18 anos ou mais.',
