@@ -72,7 +72,7 @@ export function CheckInForm({ tappedEmotion }: { tappedEmotion: Emotion | null }
     >
       <EmotionHero emotion={fields.emotion} intensity={fields.intensity} day={today} />
       {newDayMessage && <Notice tone="warning" icon="moon-outline" message={newDayMessage} />}
-      {restoredDraftDay && (
+      {restoredDraftDay && !newDayMessage && (
         <Notice
           icon="document-text-outline"
           message={

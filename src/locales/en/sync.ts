@@ -5,7 +5,7 @@ export const sync = {
   refusal: {
     title: 'This could not be sent',
     clockSkew:
-      'The phone’s date or time was wrong when this was saved. We can correct it and send it. It also helps to set the phone’s clock to automatic.',
+      'The phone’s date or time was wrong when this was saved. An automatic clock prevents this.',
     deletedElsewhere:
       'This thought log was deleted on another phone. You can keep your text as a new one.',
     rejected: '{{reason}} It is still on this phone.',

@@ -5,7 +5,7 @@ export const checkIn: typeof english = {
   noNote: 'Sem nota',
   greetings: { morning: 'Bom dia', afternoon: 'Boa tarde', evening: 'Boa noite' },
   today: {
-    hint: 'Escolha a mais próxima. Leva só um minuto.',
+    hint: 'Escolha a emoção mais próxima.',
     firstHint: 'Comece pela que chega mais perto. Não existe resposta certa.',
     start: 'Fazer check-in',
     title: 'Check-in de hoje',

@@ -7,7 +7,7 @@ export const sync: typeof english = {
   refusal: {
     title: 'Não deu para enviar',
     clockSkew:
-      'A data ou a hora do celular estava errada quando isto foi salvo. Podemos corrigir e enviar. Vale também deixar o relógio do celular no automático.',
+      'A data ou a hora do celular estava errada ao salvar. Deixar o relógio no automático evita isso.',
     deletedElsewhere:
       'Este registro de pensamento foi excluído em outro celular. Você pode guardar seu texto como um novo.',
     rejected: '{{reason}} O registro continua neste celular.',
