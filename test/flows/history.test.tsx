@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { completeCheckIn } from '@test/helpers/check-in-steps';
 import { setAppState, setNetworkState } from '@test/helpers/device-events';
@@ -27,6 +28,16 @@ describe('months', () => {
 
     expect(await findHeading('January 2027')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Next month' })).toBeDisabled();
+  });
+
+  it('announces each change of month', async () => {
+    const announceMessage = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+    await openHistory(createJournal());
+
+    await pressButton('Previous month');
+    await pressButton('Next month');
+
+    expect(announceMessage.mock.calls).toEqual([['December 2026'], ['January 2027']]);
   });
 
   it('follows midnight into a new month', async () => {

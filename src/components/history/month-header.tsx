@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/icon-button';
 import { Heading } from '@/components/ui/text';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useDateFormat } from '@/hooks/use-date-format';
 import type { MonthSelection } from '@/hooks/use-month-selection';
 
@@ -16,6 +17,12 @@ export function MonthHeader({ month, isCurrentMonth, shiftMonth }: MonthSelectio
   const { t } = useTranslation();
   const formatDate = useDateFormat();
   const { width } = useWindowDimensions();
+  const title = formatDate(month, 'monthYear');
+  // Focus stays on the arrow, and iOS has no live regions, so a change of month is announced.
+  const [firstMonth, setFirstMonth] = useState<string | null>(month);
+  if (firstMonth && firstMonth !== month) setFirstMonth(null);
+  useAnnouncement(firstMonth ? undefined : title);
+
   return (
     <View style={styles.header}>
       <IconButton
@@ -27,11 +34,10 @@ export function MonthHeader({ month, isCurrentMonth, shiftMonth }: MonthSelectio
       <Heading
         variant="heading"
         centered
-        aria-live="polite"
         maxFontSizeMultiplier={MAX_TITLE_SCALE}
         style={[styles.title, width < MIN_FULL_SIZE_WIDTH && styles.narrowTitle]}
       >
-        {formatDate(month, 'monthYear')}
+        {title}
       </Heading>
       <IconButton
         icon="chevron-forward"
