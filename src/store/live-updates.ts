@@ -4,12 +4,16 @@ import type { LiveEvent } from '@/types/api';
 
 import { baseApi } from './api/base-api';
 import { clientJournalApi, evictClientJournal } from './api/client-journal';
+import { markLinksEnded } from './api/clients';
 import { refreshSession, selectToken } from './session';
 import type { AppThunk } from './types';
 
 function applyLiveEvent({ resource, clientId }: LiveEvent): AppThunk<undefined> {
   return (dispatch) => {
-    if (resource === 'link_ended') dispatch(evictClientJournal((id) => id === clientId));
+    if (resource === 'link_ended') {
+      dispatch(markLinksEnded((row) => row.clientId === clientId));
+      dispatch(evictClientJournal((id) => id === clientId));
+    }
     // After `link_ended`, this also covers a response that was in flight during the eviction.
     if (resource === 'journal' || resource === 'link_ended') {
       dispatch(clientJournalApi.util.invalidateTags([{ type: 'Journal', id: clientId }]));

@@ -56,6 +56,15 @@ test('ends the link after the confirmation', async () => {
   expect(await findButton(/^Ana, Ended/)).toBeVisible();
 });
 
+test('shows the ended link without waiting for the list to reload', async () => {
+  const server = await chooseMenuOption(/End link/);
+  server.faults.dropRequest({ path: '/clients', count: Infinity });
+
+  await pressDialogButton('End link');
+
+  expect(await findHeading('This journal is no longer available')).toBeVisible();
+});
+
 test('says so when the link could not be ended', async () => {
   const server = await chooseMenuOption(/End link/);
   server.faults.dropRequest({ path: /\/end$/ });

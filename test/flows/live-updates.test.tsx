@@ -58,7 +58,8 @@ test('removes the journal from screen and memory when the link ends, even if ref
 
   await sendLiveEvent({ resource: 'link_ended', clientId: client.id });
 
-  await waitFor(() => expect(screen.queryByText(/before exam/)).toBeNull());
+  await findHeading('This journal is no longer available');
+  expect(screen.queryByText(/before exam/)).toBeNull();
   expect(JSON.stringify(store.getState())).not.toContain('before exam');
 });
 

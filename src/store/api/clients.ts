@@ -1,5 +1,6 @@
 import type { ClientSummary } from '@/types/api';
 
+import type { AppThunk } from '../types';
 import { baseApi } from './base-api';
 import type { None } from './base-api';
 import { evictClientJournal } from './client-journal';
@@ -20,5 +21,26 @@ export const clientsApi = baseApi.injectEndpoints({
     }),
   }),
 });
+
+/** Closes the open screens of the matching active links at once, whether or not a refetch works. */
+export function markLinksEnded(matchesLink: (row: ClientSummary) => boolean): AppThunk<undefined> {
+  return (dispatch) => {
+    dispatch(
+      clientsApi.util.updateQueryData('getClients', undefined, (rows) =>
+        rows.map((row) =>
+          row.status === 'active' && matchesLink(row)
+            ? {
+                ...row,
+                status: 'ended',
+                endedAt: new Date().toISOString(),
+                lastCheckInDay: null,
+                newEntryCount: 0,
+              }
+            : row,
+        ),
+      ),
+    );
+  };
+}
 
 export const { useGetClientsQuery } = clientsApi;

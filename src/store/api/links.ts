@@ -6,6 +6,7 @@ import type { AppThunk } from '../types';
 import { baseApi } from './base-api';
 import type { None } from './base-api';
 import { evictClientJournal } from './client-journal';
+import { markLinksEnded } from './clients';
 
 const getLinkUrl = (linkId: string) => `/links/${encodeURIComponent(linkId)}`;
 
@@ -16,6 +17,7 @@ function applyEndedLink(linkId: string): AppThunk {
       const careLink = { ...account.careLink, status: 'ended' as const };
       await dispatch(updateAccount({ ...account, careLink }));
     }
+    dispatch(markLinksEnded((row) => row.linkId === linkId));
     dispatch(evictClientJournal(() => true));
   };
 }
