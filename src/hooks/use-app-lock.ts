@@ -31,6 +31,7 @@ export function useAppLock(): AppLock {
   const [status, setStatus] = useState<LockStatus>(isEnabled ? 'locked' : 'unlocked');
   const [contentKey, setContentKey] = useState(0);
   const backgroundStart = useRef<ClockReading | null>(null);
+  const isLaunchPromptPending = useRef(false);
   const { run, error } = useRequest();
 
   if (!isEnabled && status !== 'unlocked') {
@@ -59,7 +60,10 @@ export function useAppLock(): AppLock {
     if (appState !== 'active') return;
     const start = backgroundStart.current;
     backgroundStart.current = null;
-    if (isEnabled && start && hasLockTimeoutExpired(start, readClocks())) {
+    const isLockDue =
+      isLaunchPromptPending.current || (start && hasLockTimeoutExpired(start, readClocks()));
+    isLaunchPromptPending.current = false;
+    if (isEnabled && isLockDue) {
       Keyboard.dismiss();
       setStatus('locked');
       requestUnlock();
@@ -69,7 +73,10 @@ export function useAppLock(): AppLock {
   });
 
   const handleLaunch = useEffectEvent(() => {
-    if (status === 'locked') requestUnlock();
+    if (status !== 'locked') return;
+    // Android drops a prompt requested from the background, and never settles its promise.
+    if (AppState.currentState === 'background') isLaunchPromptPending.current = true;
+    else requestUnlock();
   });
 
   useEffect(() => {

@@ -89,7 +89,7 @@ export interface ShareSheet {
 export interface DeviceAuthenticator {
   /** Whether the phone has a passcode or biometrics to authenticate with. */
   isAvailable(): Promise<boolean>;
-  /** Resolves to false when the user cancels or fails. */
+  /** Resolves to false when the user cancels or fails. Rejects when the phone cannot check. */
   authenticateUser(promptMessage: string): Promise<boolean>;
 }
 

@@ -1,44 +1,20 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, BackHandler, Modal, Platform } from 'react-native';
 
-import { createAppStore } from '@/store/create-store';
-import { updatePreferences } from '@/store/preferences';
-import { restoreSession } from '@/store/session';
 import { findHomeTab } from '@test/helpers/access-steps';
 import { createClientPhone } from '@test/helpers/check-in-steps';
 import { setAppState } from '@test/helpers/device-events';
 import { fillField, findHeading, pressButton, pressDialogButton } from '@test/helpers/interactions';
+import {
+  createLockedPhone,
+  enableLock,
+  launchUnlocked,
+  LOCK_TITLE,
+  NOTE,
+} from '@test/helpers/lock-steps';
 import { createSignedInPhone, renderApp } from '@test/helpers/render-app';
 import type { TestAdapters } from '@test/helpers/test-adapters';
 import { createMemoryServer } from '@test/memory-server';
-
-const NOTE = 'before exam';
-const LOCK_TITLE = 'Entretempo is locked';
-
-async function enableLock(phone: TestAdapters) {
-  const store = createAppStore(phone);
-  await store.dispatch(restoreSession());
-  await store.dispatch(updatePreferences({ isAppLockEnabled: true }));
-}
-
-async function createLockedPhone() {
-  const context = await createClientPhone();
-  context.server.addCheckIn(context.client, { note: NOTE });
-  await enableLock(context.phone);
-  const authenticateUser = context.phone.deviceAuthenticator.authenticateUser;
-  authenticateUser.mockResolvedValue(false);
-  return { ...context, authenticateUser };
-}
-
-/** The owner passes the prompt at launch. Later prompts fail. */
-async function launchUnlocked(url = '/') {
-  const context = await createLockedPhone();
-  context.authenticateUser.mockResolvedValueOnce(true);
-  await renderApp(context.phone, { url });
-  await waitFor(() => expect(context.authenticateUser).toHaveBeenCalled());
-  await waitFor(() => expect(screen.queryByText(LOCK_TITLE)).toBeNull());
-  return context;
-}
 
 async function leaveApp(milliseconds: number) {
   await setAppState('background');
@@ -51,10 +27,6 @@ async function unlockApp(phone: TestAdapters) {
   await pressButton('Unlock');
 }
 
-function findLockSwitch(checked: boolean) {
-  return screen.findByRole('switch', { name: 'App lock', checked, disabled: false });
-}
-
 describe('at launch', () => {
   it('hides the journal from the eye and from screen readers until the owner unlocks', async () => {
     const { phone } = await createLockedPhone();
@@ -65,6 +37,18 @@ describe('at launch', () => {
     expect(screen.queryByText(NOTE)).toBeNull();
     await unlockApp(phone);
     expect(await screen.findByText(NOTE)).toBeVisible();
+  });
+
+  it('waits for the foreground to prompt, if the user left while the app started', async () => {
+    const { phone, authenticateUser } = await createLockedPhone();
+    await setAppState('background');
+    await renderApp(phone);
+    await findHeading(LOCK_TITLE);
+    expect(authenticateUser).not.toHaveBeenCalled();
+
+    await setAppState('active');
+
+    expect(authenticateUser).toHaveBeenCalledTimes(1);
   });
 
   it('locks for a psychologist', async () => {
@@ -119,6 +103,21 @@ describe('while locked', () => {
 
     expect(await screen.findByRole('button', { name: 'I have an invitation' })).toBeVisible();
     expect(screen.queryByText(NOTE, { includeHiddenElements: true })).toBeNull();
+  });
+
+  it('locks again at the next launch after a sign-out that failed', async () => {
+    const { phone } = await createLockedPhone();
+    const app = await renderApp(phone);
+    await pressButton('Sign out');
+    phone.secureStore.injectFailure('write');
+    await pressDialogButton('Sign out');
+    await screen.findByText(/Something went wrong/);
+    phone.secureStore.clearFailures();
+    app.unmount();
+
+    await renderApp(phone);
+
+    expect(await findHeading(LOCK_TITLE)).toBeVisible();
   });
 
   it('shows Welcome when the account was deleted on another phone', async () => {
@@ -223,49 +222,5 @@ describe('in the background', () => {
     await leaveApp(3_600_000);
 
     expect(await findHomeTab('Today')).toBeVisible();
-  });
-});
-
-describe('the switch', () => {
-  it('turns the lock on for the next launch', async () => {
-    const { phone } = await createClientPhone();
-    const app = await renderApp(phone, { url: '/settings' });
-
-    fireEvent.press(await findLockSwitch(false));
-
-    await findLockSwitch(true);
-    app.unmount();
-    phone.deviceAuthenticator.authenticateUser.mockResolvedValue(false);
-    await renderApp(phone);
-    await findHeading(LOCK_TITLE);
-  });
-
-  it('stays off on a phone without a passcode', async () => {
-    const { phone } = await createClientPhone();
-    phone.deviceAuthenticator.isAvailable.mockResolvedValue(false);
-    await renderApp(phone, { url: '/settings' });
-
-    fireEvent.press(await findLockSwitch(false));
-
-    await screen.findByText(/needs a screen lock/);
-    await findLockSwitch(false);
-  });
-
-  it('stays on when the prompt fails', async () => {
-    const { authenticateUser } = await launchUnlocked('/settings');
-
-    fireEvent.press(await findLockSwitch(true));
-
-    await waitFor(() => expect(authenticateUser).toHaveBeenCalledWith('Turn off the app lock'));
-    await findLockSwitch(true);
-  });
-
-  it('turns off without a prompt once the passcode is gone', async () => {
-    const { phone } = await launchUnlocked('/settings');
-    phone.deviceAuthenticator.isAvailable.mockResolvedValue(false);
-
-    fireEvent.press(await findLockSwitch(true));
-
-    await findLockSwitch(false);
   });
 });

@@ -31,3 +31,9 @@ test('a cancelled prompt does not authenticate', async () => {
 
   expect(await deviceAuthenticator.authenticateUser('Unlock')).toBe(false);
 });
+
+test.each(['lockout', 'not_available', 'unknown'])('the error %s rejects', async (error) => {
+  authenticateAsync.mockResolvedValue({ success: false, error });
+
+  await expect(deviceAuthenticator.authenticateUser('Unlock')).rejects.toThrow(error);
+});
