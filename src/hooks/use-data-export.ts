@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppState } from 'react-native';
 
 import { RequestError } from '@/services/api-error';
 import { exportJson, exportPdf, type ExportedFile } from '@/store/data-export';
@@ -66,8 +67,9 @@ export function useDataExport(format: ExportFormat): DataExport {
   }
 
   const shareOnlyFile = useEffectEvent(([file, ...otherFiles]: ExportedFile[]) => {
-    // The share sheet would open on top of the app lock.
-    if (file && otherFiles.length === 0 && !isConcealed) shareFile(file);
+    // The share sheet would open on top of the app lock, or of another app.
+    const isVisible = !isConcealed && AppState.currentState !== 'background';
+    if (file && otherFiles.length === 0 && isVisible) shareFile(file);
   });
 
   useEffect(() => shareOnlyFile(files), [files]);

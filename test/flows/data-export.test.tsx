@@ -97,12 +97,26 @@ describe('PDF', () => {
   it('opens no share sheet while the app lock hides the app', async () => {
     const { phone, app } = await launchDownload();
     await performAction(() => app.store.dispatch(updatePreferences({ isAppLockEnabled: true })));
+    phone.deviceAuthenticator.authenticateUser.mockResolvedValue(false);
+    const finishPrint = await startSlowPrint(phone);
+    await setAppState('background');
+    jest.setSystemTime(Date.now() + 60_000);
+    await setAppState('active');
+
+    await finishPrint();
+
+    await screen.findByText('The file is ready.', { includeHiddenElements: true });
+    expect(phone.shareSheet.shareFile).not.toHaveBeenCalled();
+  });
+
+  it('opens no share sheet from the background', async () => {
+    const { phone } = await launchDownload();
     const finishPrint = await startSlowPrint(phone);
     await setAppState('background');
 
     await finishPrint();
 
-    await screen.findByText('The file is ready.', { includeHiddenElements: true });
+    await screen.findByText('The file is ready.');
     expect(phone.shareSheet.shareFile).not.toHaveBeenCalled();
   });
 

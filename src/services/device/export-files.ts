@@ -59,6 +59,8 @@ export const exportFiles: ExportFiles = {
       html,
       ...A4_SIZE_POINTS,
       margins: PAGE_MARGINS_POINTS,
+      // Android's WebView would apply the phone's font scale, and overflow the label columns.
+      textZoom: 100,
     });
     const destination = prepareDestination(fileName);
     await new File(uri).move(destination);

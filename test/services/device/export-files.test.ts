@@ -102,6 +102,12 @@ test('printing again replaces the PDF and leaves no other copy', async () => {
   expect(listFileNames()).toEqual(['journal.pdf']);
 });
 
+test('a PDF ignores the phone’s font scale', async () => {
+  await exportFiles.printPdf('journal', 'journal.pdf');
+
+  expect(printToFileAsync).toHaveBeenLastCalledWith(expect.objectContaining({ textZoom: 100 }));
+});
+
 test('deleting temporary files removes exports and interrupted prints only', async () => {
   await exportFiles.printPdf('journal', 'journal.pdf');
   writePrintOutput('interrupted');
