@@ -25,10 +25,24 @@ test('Client detail with entries', async ({ page, device, backend, t, captureScr
   await page.getByRole('tab', { name: t('clientDetail.tabs.calendar') }).click();
   await expect(page.getByText(t('history.distribution.thisMonth'), { exact: true })).toBeVisible();
   await captureScreen('client-detail/calendar');
+  await page
+    .getByTestId('calendar-cell')
+    .and(page.getByRole('button', { disabled: false }))
+    .last()
+    .click();
+  await expect(page.getByText('Véspera da prova, dormi pouco.')).toBeInViewport();
+  await captureScreen('client-detail/calendar-day');
 
   await page.getByRole('tab', { name: t('clientDetail.tabs.entries') }).click();
   await expect(log).toBeVisible();
   await captureScreen('client-detail/entries');
+
+  await device.goOffline();
+  await device.setAppState('active');
+  await expect(page.getByText(t('clientDetail.stale'))).toBeVisible();
+  await captureScreen('client-detail/offline');
+  await device.goOnline();
+  await expect(page.getByText(t('clientDetail.stale'))).toBeHidden();
 
   await log.click();
   await expect(page.getByText('Ninguém notaria se eu saísse da mesa.')).toBeVisible();
@@ -49,6 +63,9 @@ test('Client detail without entries', async ({
 
   await expect(page.getByText(t('clientDetail.entries.emptyTitle'))).toBeVisible();
   await captureScreen('client-detail/empty');
+  await page.getByRole('tab', { name: t('clientDetail.tabs.entries') }).click();
+  await expect(page.getByText(t('clientDetail.entries.emptyTitle'))).toBeVisible();
+  await captureScreen('client-detail/entries-empty');
 
   await page.route(`${apiServer.url}/history*`, () => {});
   await page.reload();
@@ -72,4 +89,8 @@ test('Client detail without access', async ({ page, device, backend, t, captureS
   await backend.callApi(client, 'POST', `/links/${client.linkId}/end`);
   await expect(page.getByText(t('clientDetail.ended.title'))).toBeVisible();
   await captureScreen('client-detail/ended');
+
+  await backend.callApi(client, 'POST', '/consents/decline');
+  await expect(page.getByText(t('clientDetail.missing.title'))).toBeVisible();
+  await captureScreen('client-detail/missing');
 });

@@ -62,6 +62,26 @@ test('Professional and consent', async ({ page, device, backend, t, captureScree
   await captureScreen('settings/no-professional');
 });
 
+test('Consent that does not load', async ({
+  page,
+  device,
+  backend,
+  apiServer,
+  t,
+  captureScreen,
+}) => {
+  await device.signIn(await backend.createClient());
+  await page.route(`${apiServer.url}/consents`, () => {});
+  await page.goto('/my-consent');
+  await expect(page.getByRole('progressbar', { name: t('common.loading') })).toBeVisible();
+  await captureScreen('settings/consent-loading');
+
+  await page.route(`${apiServer.url}/consents`, (route) => route.abort());
+  await page.reload();
+  await expect(page.getByRole('button', { name: t('common.retry') })).toBeVisible();
+  await captureScreen('settings/consent-offline');
+});
+
 test('Download', async ({ page, device, backend, t, captureScreen }) => {
   const createButton = page.getByRole('button', { name: t('dataExport.pdf.action') });
   const client = await backend.createClient();
