@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { changePassword, selectToken, signOut } from '@/store/session';
 import { performAction } from '@test/helpers/app-idle';
