@@ -65,6 +65,26 @@ test('an offline check-in waits, survives a restart, and is sent on reconnect', 
   expect(await getCheckIns()).toMatchObject([{ emotion: 'sadness', intensity: 3 }]);
 });
 
+test('a check-in that a restored backup lost is sent again at the next launch', async ({
+  page,
+  device,
+  database,
+  client,
+  getCheckIns,
+}) => {
+  await device.signIn(client);
+  await createCheckIn(page, { emotion: 'Anxiety', intensity: 4, note: 'before exam' });
+  await expect.poll(getCheckIns).toHaveLength(1);
+  await expect
+    .poll(async () => Object.keys(await device.getStoredItems()).join())
+    .not.toContain('/outbox/');
+  database.executeSql("DELETE FROM check_ins WHERE client_id = :'id'", { id: client.id });
+
+  await page.reload();
+
+  await expect.poll(getCheckIns).toMatchObject([{ note: 'before exam' }]);
+});
+
 test('a note is readable neither on the phone nor in a database dump', async ({
   page,
   device,

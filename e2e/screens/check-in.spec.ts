@@ -178,3 +178,17 @@ test('the reminder in Settings', async ({ page, device, backend, t, captureScree
   await page.getByText(t('reminder.turnOff')).scrollIntoViewIfNeeded();
   await captureScreen('reminder/paused');
 });
+
+test('an unreadable entry', async ({ page, device, backend, t, captureScreen }) => {
+  await device.signIn(await createClientWithWeek(backend));
+  await device.goOffline();
+  await fillForm(page, t);
+  await saveForm(page, t);
+  const keys = Object.keys(await device.getStoredItems()).filter((key) => key.includes('/outbox/'));
+  await page.evaluate((names) => names.forEach((name) => localStorage.setItem(name, '')), keys);
+
+  await page.reload();
+
+  await page.getByRole('button', { name: t('sync.refusal.discard') }).scrollIntoViewIfNeeded();
+  await captureScreen('today/unreadable');
+});

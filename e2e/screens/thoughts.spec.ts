@@ -150,3 +150,24 @@ test('Unavailable logs', async ({ page, device, backend, apiServer, t, captureSc
   await expect(page.getByText(t('thoughts.list.notOnPhone'))).toBeVisible();
   await captureScreen('thoughts/list-offline');
 });
+
+test('Interrupted edit', async ({ page, device, backend, t, captureScreen }) => {
+  const steps = createThoughtSteps(page, t);
+  const client = await backend.createClient();
+  await backend.saveThoughtLog(client, { ...DINNER, daysAgo: 4 });
+  await device.signIn(client);
+  await steps.openList();
+  await steps.getButton(/Dinner/).click();
+  await steps.getButton(t('common.edit')).click();
+  await steps.getField('situation').fill('Sunday dinner with my family');
+  await expect(page.getByText(t('thoughts.editDraft.resume')).first()).toBeAttached();
+
+  await page.goto('/thoughts');
+  const resumeButton = page.getByRole('button', { name: t('thoughts.editDraft.resume') });
+  await expect(resumeButton).toBeVisible();
+  await captureScreen('thoughts/list-edit-draft');
+
+  await resumeButton.click();
+  await expect(steps.getField('situation')).toHaveValue('Sunday dinner with my family');
+  await captureScreen('thoughts/edit-resumed');
+});
