@@ -16,7 +16,7 @@ export const account: typeof english = {
     description: '{{email}} passa a valer quando você digitar o código',
   },
   confirm: {
-    title: 'Confirme seu e-mail',
+    title: 'Confirmar e-mail',
     description:
       'Vamos enviar um código para este endereço. Com ele confirmado, você recupera o acesso se esquecer a senha.',
     sentTo: 'Digite o código que enviamos para este endereço. Ele vale por 15 minutos.',

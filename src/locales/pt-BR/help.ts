@@ -2,11 +2,11 @@ import type { help as english } from '../en/help';
 
 export const help: typeof english = {
   open: 'Ajuda agora',
-  title: 'Fale com alguém agora',
+  title: 'Fale com alguém',
   cvv: { name: 'CVV, apoio emocional', description: 'Gratuito e sigiloso, 24 horas por dia' },
   samu: {
     name: 'SAMU, emergência médica',
-    description: 'Se a sua vida ou a de alguém está em risco',
+    description: 'Em caso de risco de vida',
   },
   call: 'Ligar para {{phoneNumber}}',
   diallerFailed: 'O discador não abriu. Ligue para este número de qualquer telefone:',
