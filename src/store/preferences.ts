@@ -35,10 +35,10 @@ export const { preferencesChanged } = preferencesSlice.actions;
 export const selectPreferences = preferencesSlice.selectSlice;
 
 export async function readPreferences(storage: AccountStorage): Promise<Preferences> {
-  return {
-    ...DEFAULT_PREFERENCES,
-    ...(await storage.readRecord<Preferences>(PREFERENCES_RECORD_NAME)),
-  };
+  const stored = await storage.readRecord<Preferences>(PREFERENCES_RECORD_NAME);
+  // A corrupt record may have had the lock on. The lock shuts nobody out, so assume that it did.
+  const isCorrupt = !stored && storage.listNames(PREFERENCES_RECORD_NAME).length > 0;
+  return { ...DEFAULT_PREFERENCES, isAppLockEnabled: isCorrupt, ...stored };
 }
 
 /** Rejects, changing nothing, when the write fails. */

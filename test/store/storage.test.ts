@@ -250,3 +250,14 @@ describe('the thought draft', () => {
     expect(phone.select(selectThoughtDraft)).toMatchObject(draft);
   });
 });
+
+it('keeps the app lock on when the preferences record is corrupt', async () => {
+  const { phone } = await arrangeClient();
+  await phone.store.dispatch(updatePreferences({ isAppLockEnabled: true }));
+  const { values } = phone.adapters.keyValueStore;
+  values.set([...values.keys()].find((key) => key.endsWith('/preferences')) ?? '', 'corrupt');
+
+  await phone.launchApp();
+
+  expect(selectPreferences(phone.store.getState()).isAppLockEnabled).toBe(true);
+});
