@@ -97,12 +97,12 @@ def limit_password_guesses(get_email: Callable[[], str]) -> Decorator:
     return lambda view: limit_address_guesses(check_account(view))
 
 
-def count_password_guess(email: str, *, is_right: bool) -> None:
+def count_password_guess(email: str, *, is_correct: bool) -> None:
     """Count a wrong password, and answer 429 to any password once the account's limit is used up.
 
     Simultaneous guesses all pass the check before the view, so this one follows the comparison.
     """
-    check_limit = limiter.limiter.test if is_right else limiter.limiter.hit
+    check_limit = limiter.limiter.test if is_correct else limiter.limiter.hit
     with suppress(RedisError):
         if not check_limit(parse(ACCOUNT_GUESS_LIMIT), get_account_key(email), PASSWORD_SCOPE):
             abort(429)

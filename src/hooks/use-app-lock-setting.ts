@@ -23,7 +23,7 @@ export function useAppLockSetting(): AppLockSetting {
   const isEnabled = useAppSelector((state) => selectPreferences(state).isAppLockEnabled);
   const [hasPasscode, setHasPasscode] = useState(true);
   const [wasEnableRequested, setWasEnableRequested] = useState(false);
-  const { run, isRunning, error } = useRequest();
+  const { runRequest, isRunning, error } = useRequest();
 
   useEffect(() => {
     // After a failed check the switch checks again, and reports the failure.
@@ -55,6 +55,6 @@ export function useAppLockSetting(): AppLockSetting {
     isEnabled,
     isBusy: isRunning,
     problem: getProblem(),
-    changeSetting: (shouldEnable) => void run(() => applySetting(shouldEnable)),
+    changeSetting: (shouldEnable) => void runRequest(() => applySetting(shouldEnable)),
   };
 }

@@ -32,7 +32,7 @@ export function useAppLock(): AppLock {
   const [contentKey, setContentKey] = useState(0);
   const backgroundStart = useRef<ClockReading | null>(null);
   const isLaunchPromptPending = useRef(false);
-  const { run, error } = useRequest();
+  const { runRequest, error } = useRequest();
 
   if (!isEnabled && status !== 'unlocked') {
     setStatus('unlocked');
@@ -40,7 +40,7 @@ export function useAppLock(): AppLock {
   }
 
   function requestUnlock(): void {
-    void run(async () => {
+    void runRequest(async () => {
       // Removing the passcode takes the passcode, so it is the owner who removed it.
       const isOwner =
         !(await deviceAuthenticator.isAvailable()) ||

@@ -68,10 +68,10 @@ export function useCheckInForm(tappedEmotion: Emotion | null): CheckInForm {
 
   // An untouched form follows its day's check-in, which changes at midnight or from another phone.
   const isUntouched = !form.formState.isDirty && !restoredDraftDay && !tappedEmotion;
-  const followCheckIn = useEffectEvent(() => {
+  const resetUntouchedForm = useEffectEvent(() => {
     if (isUntouched) form.reset(getCheckInFields(checkIn));
   });
-  useEffect(() => followCheckIn(), [checkIn?.updatedAt]);
+  useEffect(() => resetUntouchedForm(), [checkIn?.updatedAt]);
 
   return {
     ...requestForm,

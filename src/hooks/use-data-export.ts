@@ -33,7 +33,7 @@ export function useDataExport(format: ExportFormat): DataExport {
   const getIntensityName = useIntensityName();
   const getErrorMessage = useErrorMessage();
   const isConcealed = useIsConcealed();
-  const exporting = useRequest();
+  const exportRequest = useRequest();
   const sharing = useRequest();
   const abortController = useRef<AbortController | null>(null);
   const [progress, setProgress] = useState(0);
@@ -41,7 +41,7 @@ export function useDataExport(format: ExportFormat): DataExport {
   const [exportError, setExportError] = useState<string | null>(null);
 
   function shareFile({ uri, mimeType }: ExportedFile): void {
-    void sharing.run(() => shareSheet.shareFile(uri, mimeType));
+    void sharing.runRequest(() => shareSheet.shareFile(uri, mimeType));
   }
 
   async function createFiles(): Promise<void> {
@@ -76,10 +76,10 @@ export function useDataExport(format: ExportFormat): DataExport {
   useEffect(() => () => abortController.current?.abort(), []);
 
   return {
-    progress: exporting.isRunning ? progress : null,
+    progress: exportRequest.isRunning ? progress : null,
     files,
     errorMessage: exportError ?? (sharing.error && t('dataExport.shareFailed')),
-    startExport: () => void exporting.run(createFiles),
+    startExport: () => void exportRequest.runRequest(createFiles),
     shareFile,
   };
 }

@@ -48,15 +48,15 @@ export function useRefusalActions(
   const showToast = useToast();
   const formatDate = useDateFormat();
   const [confirmation, setConfirmation] = useState<Confirmation | null>(null);
-  const { run, isRunning, error, clearError } = useRequest();
+  const { runRequest, isRunning, error, clearError } = useRequest();
 
   return {
     confirmation,
     isBusy: isRunning,
     errorMessage: error ? t('sync.actionFailed') : undefined,
-    retrySending: () => void run(() => dispatch(retryEntry(outboxKey))),
+    retrySending: () => void runRequest(() => dispatch(retryEntry(outboxKey))),
     saveAsNew: () =>
-      void run(async () => {
+      void runRequest(async () => {
         const id = await dispatch(saveThoughtLogAsNew(outboxKey));
         if (!id) return;
         showToast(t('sync.refusal.savedAsNew'));
@@ -64,19 +64,19 @@ export function useRefusalActions(
       }),
     requestDiscard: () => setConfirmation({ type: 'discard' }),
     confirmDiscard: () =>
-      void run(async () => {
+      void runRequest(async () => {
         await dispatch(discardEntry(outboxKey));
         setConfirmation(null);
         showToast(t('sync.discard.done'));
         onDiscarded?.();
       }),
     requestCorrection: () =>
-      void run(async () => {
+      void runRequest(async () => {
         const correction = await dispatch(previewClockCorrection(outboxKey));
         if (correction) setConfirmation({ type: 'correction', correction });
       }),
     confirmCorrection: (day) =>
-      void run(async () => {
+      void runRequest(async () => {
         await dispatch(applyClockCorrection(outboxKey));
         setConfirmation(null);
         showToast(t('sync.correction.done', { date: formatDate(day, 'dayMonth') }));

@@ -49,7 +49,7 @@ export function useReminderControls(): ReminderControls {
   const text = useReminderText();
   const status = useAppSelector(selectReminderStatus);
   const { time } = useAppSelector(selectReminderSetting);
-  const { run, isRunning, error } = useRequest();
+  const { runRequest, isRunning, error } = useRequest();
 
   return {
     status,
@@ -57,12 +57,12 @@ export function useReminderControls(): ReminderControls {
     isBusy: isRunning,
     errorMessage: error ? t('reminder.failed') : undefined,
     turnOn: (newTime) =>
-      void run(async () => {
+      void runRequest(async () => {
         const isEnabled = await dispatch(enableReminder(newTime, text));
         if (isEnabled) showToast(t('reminder.enabled', { time: newTime }));
       }),
-    turnOff: () => void run(() => dispatch(disableReminder(text))),
-    changeTime: (newTime) => void run(() => dispatch(changeReminderTime(newTime, text))),
+    turnOff: () => void runRequest(() => dispatch(disableReminder(text))),
+    changeTime: (newTime) => void runRequest(() => dispatch(changeReminderTime(newTime, text))),
   };
 }
 

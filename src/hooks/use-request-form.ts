@@ -34,7 +34,7 @@ export function useRequestForm<Values extends FieldValues>({
   getFieldMessages,
 }: RequestFormOptions<Values>): RequestForm<Values> {
   const form = useForm<Values>({ defaultValues });
-  const { run, isRunning, error, clearError } = useRequest();
+  const { runRequest, isRunning, error, clearError } = useRequest();
 
   const onEdit = useEffectEvent(clearError);
   useEffect(
@@ -59,7 +59,7 @@ export function useRequestForm<Values extends FieldValues>({
 
   return {
     form,
-    submit: () => void run(() => form.handleSubmit(sendValues)()),
+    submit: () => void runRequest(() => form.handleSubmit(sendValues)()),
     isSubmitting: isRunning,
     error,
   };

@@ -4,7 +4,7 @@ import { toApiError, type ApiError } from '@/services/api-error';
 
 export interface Request {
   /** Runs `task` unless an earlier one is still running. It never rejects. */
-  run: (task: () => Promise<unknown>) => Promise<void>;
+  runRequest: (task: () => Promise<unknown>) => Promise<void>;
   isRunning: boolean;
   /** The failure of the latest task. */
   error: ApiError | null;
@@ -17,7 +17,7 @@ export function useRequest(): Request {
   const [isRunning, setIsRunning] = useState(false);
   const [error, setError] = useState<ApiError | null>(null);
 
-  async function run(task: () => Promise<unknown>): Promise<void> {
+  async function runRequest(task: () => Promise<unknown>): Promise<void> {
     if (isLocked.current) return;
     isLocked.current = true;
     setIsRunning(true);
@@ -32,5 +32,5 @@ export function useRequest(): Request {
     }
   }
 
-  return { run, isRunning, error, clearError: () => setError(null) };
+  return { runRequest, isRunning, error, clearError: () => setError(null) };
 }

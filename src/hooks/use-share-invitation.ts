@@ -16,12 +16,12 @@ export function useShareInvitation({ url, expiresAt }: Invitation): InvitationSh
   const { t } = useTranslation();
   const { shareSheet } = useAdapters();
   const formatDate = useDateFormat();
-  const { run, error } = useRequest();
+  const { runRequest, error } = useRequest();
 
   return {
     shareInvitation() {
       const date = formatDate(expiresAt, 'dayMonthTime');
-      void run(() => shareSheet.shareText(t('invitations.share.message', { url, date })));
+      void runRequest(() => shareSheet.shareText(t('invitations.share.message', { url, date })));
     },
     errorMessage: error ? t('invitations.share.failed') : undefined,
   };

@@ -95,9 +95,9 @@ def authenticate_user(email: str, password: str) -> User | None:
     """Roll back, then return the user with these credentials, locked and set as the current one."""
     row = db.session.execute(sa.select(User.id, User.password_hash).filter_by(email=email)).first()
     db.session.rollback()
-    is_right = verify_password(password, row.password_hash if row else None)
-    count_password_guess(email, is_right=is_right)
-    if row is None or not is_right:
+    is_correct = verify_password(password, row.password_hash if row else None)
+    count_password_guess(email, is_correct=is_correct)
+    if row is None or not is_correct:
         return None
     set_current_user(row.id)
     # A password change that committed during the slow comparison must still end this sign-in.

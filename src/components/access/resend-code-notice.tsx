@@ -19,7 +19,7 @@ export function ResendCodeNotice({ message, sendCode }: ResendCodeNoticeProps): 
   const { t } = useTranslation();
   const showToast = useToast();
   const getErrorMessage = useErrorMessage();
-  const { run, isRunning, error } = useRequest();
+  const { runRequest, isRunning, error } = useRequest();
 
   async function resendCode(): Promise<void> {
     // The keyboard would cover the toast.
@@ -41,7 +41,7 @@ export function ResendCodeNotice({ message, sendCode }: ResendCodeNoticeProps): 
           size="compact"
           label={t('access.code.resend')}
           busy={isRunning}
-          onPress={() => void run(resendCode)}
+          onPress={() => void runRequest(resendCode)}
         />
       </Notice>
       <FieldError message={error ? getErrorMessage(error) : undefined} />

@@ -20,7 +20,7 @@ export function EmailCodeRequest({ email, onContinue }: EmailCodeRequestProps): 
   const { t } = useTranslation();
   const router = useRouter();
   const [sendEmailCode] = useSendEmailCodeMutation();
-  const { run, isRunning, error } = useRequest();
+  const { runRequest, isRunning, error } = useRequest();
 
   async function sendCode(): Promise<void> {
     await sendEmailCode().unwrap();
@@ -33,7 +33,7 @@ export function EmailCodeRequest({ email, onContinue }: EmailCodeRequestProps): 
         <>
           <SubmitFooter
             label={t('access.code.send')}
-            submit={() => void run(sendCode)}
+            submit={() => void runRequest(sendCode)}
             isSubmitting={isRunning}
             error={error}
           />

@@ -42,8 +42,8 @@ export function CheckInCard({
   const { t } = useTranslation();
   const theme = useTheme();
   const { width, fontScale } = useWindowDimensions();
-  const fitsLarge = width >= MIN_LARGE_WINDOW_WIDTH && fontScale <= MAX_LARGE_FONT_SCALE;
-  const { glyphSize, nameVariant, nameWidth } = APPEARANCES[fitsLarge ? size : 'compact'];
+  const canFitLargeSize = width >= MIN_LARGE_WINDOW_WIDTH && fontScale <= MAX_LARGE_FONT_SCALE;
+  const { glyphSize, nameVariant, nameWidth } = APPEARANCES[canFitLargeSize ? size : 'compact'];
   const [backgroundColor, borderColor] = theme.emotions[emotion].fills;
 
   return (

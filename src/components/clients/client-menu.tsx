@@ -111,7 +111,7 @@ function ClientDialog({ client, onClose }: ClientDialogProps): ReactNode {
               label: t('clients.endLink.action'),
               variant: 'danger',
               busy: endRequest.isRunning,
-              onPress: () => void endRequest.run(confirmEndLink),
+              onPress: () => void endRequest.runRequest(confirmEndLink),
             },
           ]}
           error={endRequest.error ? getErrorMessage(endRequest.error) : undefined}

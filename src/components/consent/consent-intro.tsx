@@ -9,7 +9,7 @@ import { useActiveLink } from '@/hooks/use-active-link';
 export function ConsentIntro({ isLaterVersion }: { isLaterVersion: boolean }): ReactNode {
   const { t } = useTranslation();
   const link = useActiveLink();
-  const audience = link
+  const sharingSummary = link
     ? t('consent.summary.shared', { name: link.psychologistName })
     : t('consent.summary.unshared');
   return (
@@ -21,7 +21,7 @@ export function ConsentIntro({ isLaterVersion }: { isLaterVersion: boolean }): R
       )}
       <FactList
         facts={[
-          { icon: 'eye-outline', text: audience },
+          { icon: 'eye-outline', text: sharingSummary },
           { icon: 'shield-checkmark-outline', text: t('consent.summary.noTracking') },
           { icon: 'trash-outline', text: t('consent.summary.control') },
         ]}

@@ -32,7 +32,7 @@ export function ConsentReader({ consent, notices, onAccept }: ConsentReaderProps
   const getErrorMessage = useErrorMessage();
   const isLaterVersion = useAppSelector(selectAccount)?.hasConsented ?? false;
   const progress = useReadingProgress();
-  const { run, isRunning, error } = useRequest();
+  const { runRequest, isRunning, error } = useRequest();
   const [isDeclining, setIsDeclining] = useState(false);
   const DeclineDialog = isLaterVersion ? DeclineLaterConsentDialog : DeclineFirstConsentDialog;
   const versionLabel = t('consent.version', { version: consent.version });
@@ -74,7 +74,7 @@ export function ConsentReader({ consent, notices, onAccept }: ConsentReaderProps
         hasReachedEnd={progress.hasReachedEnd}
         isAccepting={isRunning}
         error={error ? getErrorMessage(error) : undefined}
-        onAccept={() => void run(onAccept)}
+        onAccept={() => void runRequest(onAccept)}
         onDecline={() => setIsDeclining(true)}
       />
       {isDeclining && <DeclineDialog onClose={() => setIsDeclining(false)} />}

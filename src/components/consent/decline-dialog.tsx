@@ -18,7 +18,7 @@ export function DeclineFirstConsentDialog({ onClose }: { onClose: () => void }):
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const getErrorMessage = useErrorMessage();
-  const { run, isRunning, error } = useRequest();
+  const { runRequest, isRunning, error } = useRequest();
   return (
     <Dialog
       title={t('consent.declineFirst.title')}
@@ -28,7 +28,7 @@ export function DeclineFirstConsentDialog({ onClose }: { onClose: () => void }):
           label: t('consent.declineFirst.confirm'),
           variant: 'danger',
           busy: isRunning,
-          onPress: () => void run(() => dispatch(declineConsent())),
+          onPress: () => void runRequest(() => dispatch(declineConsent())),
         },
       ]}
       error={error ? getErrorMessage(error) : undefined}
@@ -49,7 +49,7 @@ export function DeclineLaterConsentDialog({ onClose }: { onClose: () => void }):
   const unsentCount = useAppSelector(selectUnsentCount);
   const [endLink] = useEndLinkMutation();
   const [latestChoice, setLatestChoice] = useState<DeclineChoice | null>(null);
-  const { run, isRunning, error } = useRequest();
+  const { runRequest, isRunning, error } = useRequest();
 
   async function declineVersion(choice: DeclineChoice): Promise<void> {
     setLatestChoice(choice);
@@ -63,7 +63,7 @@ export function DeclineLaterConsentDialog({ onClose }: { onClose: () => void }):
     variant: 'secondary',
     // The link can end while the request runs, which leaves one button.
     busy: isRunning && (choice === latestChoice || !link),
-    onPress: () => void run(() => declineVersion(choice)),
+    onPress: () => void runRequest(() => declineVersion(choice)),
   }));
 
   return (

@@ -26,7 +26,7 @@ export function RevokeDialog({
   const showToast = useToast();
   const getErrorMessage = useErrorMessage();
   const [revokeInvitation] = useRevokeInvitationMutation();
-  const { run, isRunning, error } = useRequest();
+  const { runRequest, isRunning, error } = useRequest();
 
   async function confirmRevocation(): Promise<void> {
     await revokeInvitation(id).unwrap();
@@ -58,7 +58,7 @@ export function RevokeDialog({
           label: t('invitations.revoke.confirm'),
           variant: 'danger',
           busy: isRunning,
-          onPress: () => void run(confirmRevocation),
+          onPress: () => void runRequest(confirmRevocation),
         },
       ]}
       error={error ? getErrorMessage(error) : undefined}

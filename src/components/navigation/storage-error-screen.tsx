@@ -15,13 +15,13 @@ export function StorageErrorScreen(): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const entryCountAtRisk = useAppSelector(selectEntryCountAtRisk);
-  const { run, isRunning } = useRequest();
+  const { runRequest, isRunning } = useRequest();
   const [isConfirmingReset, setIsConfirmingReset] = useState(false);
   const [hasFailedAgain, setHasFailedAgain] = useState(false);
 
   function attemptRecovery(thunk: AppThunk): void {
     setIsConfirmingReset(false);
-    void run(async () => {
+    void runRequest(async () => {
       await dispatch(thunk);
       // A recovery that succeeds replaces this screen.
       setHasFailedAgain(true);

@@ -16,13 +16,13 @@ export function DeleteAccountDialog({ onClose }: { onClose: () => void }): React
   const getErrorMessage = useErrorMessage();
   const [typedText, setTypedText] = useState('');
   const [wasSubmitted, setWasSubmitted] = useState(false);
-  const { run, isRunning, error } = useRequest();
+  const { runRequest, isRunning, error } = useRequest();
   const word = t('settings.deletion.word');
   const isConfirmed = isDeletionWord(typedText);
 
   function submitDeletion(): void {
     setWasSubmitted(true);
-    if (isConfirmed) void run(() => dispatch(deleteAccount()));
+    if (isConfirmed) void runRequest(() => dispatch(deleteAccount()));
   }
 
   return (

@@ -15,7 +15,7 @@ export function StopSharingDialog({ onClose }: { onClose: () => void }): ReactNo
   const getErrorMessage = useErrorMessage();
   const link = useActiveLink();
   const [endLink] = useEndLinkMutation();
-  const { run, isRunning, error } = useRequest();
+  const { runRequest, isRunning, error } = useRequest();
   if (!link) return null;
 
   async function stopSharing(linkId: string): Promise<void> {
@@ -33,7 +33,7 @@ export function StopSharingDialog({ onClose }: { onClose: () => void }): ReactNo
           label: t('settings.stopSharing.action'),
           variant: 'danger',
           busy: isRunning,
-          onPress: () => void run(() => stopSharing(link.id)),
+          onPress: () => void runRequest(() => stopSharing(link.id)),
         },
       ]}
       error={error ? getErrorMessage(error) : undefined}

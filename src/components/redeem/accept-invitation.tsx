@@ -27,11 +27,11 @@ export function AcceptInvitation({
   const dispatch = useAppDispatch();
   const goHome = useGoHome();
   const getErrorMessage = useErrorMessage();
-  const { run, isRunning, error, clearError } = useRequest();
+  const { runRequest, isRunning, error, clearError } = useRequest();
   const [isConfirming, setIsConfirming] = useState(false);
 
   function shareJournal(): void {
-    void run(async () => {
+    void runRequest(async () => {
       try {
         await dispatch(acceptInvitation(code));
       } catch (failure) {

@@ -40,7 +40,7 @@ export function InvitationFailure({
     busy: isRetrying,
     onPress: onRetry,
   } as const;
-  const pasteAnother = {
+  const pasteAnotherAction = {
     label: t('access.invitation.pasteAnother'),
     onPress: () => router.dismissTo('/invite'),
   };
@@ -62,7 +62,7 @@ export function InvitationFailure({
           scene="search"
           title={t('access.invitation.invalid.title')}
           message={t('access.invitation.invalid.message')}
-          action={pasteAnother}
+          action={pasteAnotherAction}
         />
       );
     case 'invitation_expired':
@@ -71,7 +71,7 @@ export function InvitationFailure({
           scene="waiting"
           title={t('access.invitation.expired.title')}
           message={t('access.invitation.expired.message')}
-          action={pasteAnother}
+          action={pasteAnotherAction}
         />
       );
     case 'invitation_used':
@@ -81,7 +81,7 @@ export function InvitationFailure({
           title={t('access.invitation.used.title')}
           message={t(`access.invitation.used.${isSignedIn ? 'signedInMessage' : 'message'}`)}
           action={enterAccount}
-          secondaryAction={pasteAnother}
+          secondaryAction={pasteAnotherAction}
         />
       );
     case 'rate_limited':

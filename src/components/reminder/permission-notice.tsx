@@ -14,7 +14,7 @@ export function PermissionNotice(): ReactNode {
   const { t } = useTranslation();
   const { reminderScheduler } = useAdapters();
   const { status, errorMessage, turnOff } = useReminderControls();
-  const { run, error } = useRequest();
+  const { runRequest, error } = useRequest();
   const isPaused = status === 'paused';
   useAnnouncement(status === 'denied' ? t('reminder.denied') : undefined);
   if (status === 'on' || status === 'off') return null;
@@ -31,7 +31,7 @@ export function PermissionNotice(): ReactNode {
           variant="surface"
           size="compact"
           label={t('reminder.openSettings')}
-          onPress={() => void run(() => reminderScheduler.openSystemSettings())}
+          onPress={() => void runRequest(() => reminderScheduler.openSystemSettings())}
         />
         {isPaused && (
           <Button variant="text" size="compact" label={t('reminder.turnOff')} onPress={turnOff} />

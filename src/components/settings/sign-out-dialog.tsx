@@ -14,7 +14,7 @@ export function SignOutDialog({ onClose }: { onClose: () => void }): ReactNode {
   const dispatch = useAppDispatch();
   const account = useAppSelector(selectAccount);
   const unsentCount = useAppSelector(selectUnsentCount);
-  const { run, isRunning, error } = useRequest();
+  const { runRequest, isRunning, error } = useRequest();
   if (!account) return null;
 
   async function confirmSignOut(): Promise<void> {
@@ -30,7 +30,7 @@ export function SignOutDialog({ onClose }: { onClose: () => void }): ReactNode {
         {
           label: t(unsentCount > 0 ? 'settings.signOut.confirmAnyway' : 'settings.signOut.action'),
           busy: isRunning,
-          onPress: () => void run(confirmSignOut),
+          onPress: () => void runRequest(confirmSignOut),
         },
       ]}
       error={error ? t('errors.unknown') : undefined}

@@ -18,7 +18,7 @@ export function UnreadableNotice(): ReactNode {
   const formatDate = useDateFormat();
   const keys = useAppSelector(selectUnreadableKeys);
   const [isConfirming, setIsConfirming] = useState(false);
-  const { run, isRunning, error } = useRequest();
+  const { runRequest, isRunning, error } = useRequest();
   if (keys.length === 0) return null;
 
   const count = keys.length;
@@ -54,7 +54,7 @@ export function UnreadableNotice(): ReactNode {
               label: t('sync.discard.entryConfirm'),
               variant: 'danger',
               busy: isRunning,
-              onPress: () => void run(() => dispatch(discardUnreadableEntries())),
+              onPress: () => void runRequest(() => dispatch(discardUnreadableEntries())),
             },
           ]}
           onCancel={() => setIsConfirming(false)}

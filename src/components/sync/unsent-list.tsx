@@ -68,7 +68,7 @@ function DelayNotice(): ReactNode {
   const dispatch = useAppDispatch();
   const isOnline = useAppSelector(selectIsOnline);
   const hasAttemptFailed = useAppSelector(selectBackoff) !== null;
-  const { run, isRunning } = useRequest();
+  const { runRequest, isRunning } = useRequest();
   if (isOnline && !hasAttemptFailed) return null;
 
   return (
@@ -83,7 +83,7 @@ function DelayNotice(): ReactNode {
         icon="refresh"
         label={t('sync.unsent.sendNow')}
         busy={isRunning}
-        onPress={() => void run(() => dispatch(syncOutbox()))}
+        onPress={() => void runRequest(() => dispatch(syncOutbox()))}
       />
     </Notice>
   );

@@ -43,7 +43,7 @@ export function ThoughtLogDetail({ id }: { id: string }): ReactNode {
 
   function confirmDeletion(): void {
     setDeletedLog(thoughtLog);
-    void deletion.run(async () => {
+    void deletion.runRequest(async () => {
       await dispatch(deleteThoughtLog(id));
       setIsConfirming(false);
       showToast(t('thoughts.detail.deleted'));
@@ -113,11 +113,11 @@ export function ThoughtLogDetail({ id }: { id: string }): ReactNode {
 function SavedSessionSwitch({ thoughtLog }: { thoughtLog: ThoughtLogEntry }): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { run, error } = useRequest();
+  const { runRequest, error } = useRequest();
 
   function saveFlag(flaggedForSession: boolean): void {
     const fields = { ...getThoughtLogFields(thoughtLog), flaggedForSession };
-    void run(() => dispatch(saveThoughtLog({ id: thoughtLog.id, fields })));
+    void runRequest(() => dispatch(saveThoughtLog({ id: thoughtLog.id, fields })));
   }
 
   return (

@@ -25,7 +25,7 @@ export function WeekCard({
 }: WeekCardProps): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
-  const { run, isRunning } = useRequest();
+  const { runRequest, isRunning } = useRequest();
 
   return (
     <Card style={styles.card}>
@@ -68,7 +68,7 @@ export function WeekCard({
             icon="refresh"
             label={t('common.retry')}
             busy={isRunning}
-            onPress={() => void run(refresh)}
+            onPress={() => void runRequest(refresh)}
           />
         </View>
       )}

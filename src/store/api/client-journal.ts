@@ -120,10 +120,10 @@ export function evictClientJournal(
 ): ThunkAction<void, unknown, unknown, UnknownAction> {
   return (dispatch, getState) => {
     const state = getState() as { clientJournalApi: { queries: Record<string, CachedQuery> } };
-    const holdsEntries = Object.values(state.clientJournalApi.queries).some(
+    const hasCachedEntries = Object.values(state.clientJournalApi.queries).some(
       ({ data, originalArgs }) => data && matchesClient((originalArgs as ClientArgument).clientId),
     );
-    if (holdsEntries) dispatch(clientJournalApi.util.resetApiState());
+    if (hasCachedEntries) dispatch(clientJournalApi.util.resetApiState());
   };
 }
 

@@ -63,7 +63,7 @@ const initialState: JournalState = {
   requests: {},
 };
 
-function keepLatest<Entry extends { updatedAt: string }>(
+function storeIfNewer<Entry extends { updatedAt: string }>(
   entries: Record<string, Entry>,
   key: string,
   entry: Entry,
@@ -73,10 +73,10 @@ function keepLatest<Entry extends { updatedAt: string }>(
 }
 
 function mergeEntries(state: JournalState, { checkIns, thoughtLogs }: JournalUpdate): void {
-  checkIns?.forEach((checkIn) => keepLatest(state.checkIns, checkIn.day, checkIn));
+  checkIns?.forEach((checkIn) => storeIfNewer(state.checkIns, checkIn.day, checkIn));
   thoughtLogs
     ?.filter(({ id }) => !state.thoughtList.deletedIds.includes(id))
-    .forEach((thoughtLog) => keepLatest(state.thoughtLogs, thoughtLog.id, thoughtLog));
+    .forEach((thoughtLog) => storeIfNewer(state.thoughtLogs, thoughtLog.id, thoughtLog));
 }
 
 function mergeMonths(state: JournalState, months: StoredJournal['months']): void {
