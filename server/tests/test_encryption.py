@@ -46,7 +46,7 @@ def test_dump_holds_no_entry_text_alias_or_code(psychologist, environment):
 def test_rotation_lets_the_old_key_be_dropped(
     run_command, use_keys, environment, psychologist, client, invitation, monkeypatch
 ):
-    def read_everything():
+    def read_encrypted_fields():
         responses = [
             client.get("/checkins"),
             client.get("/thoughtlogs"),
@@ -56,7 +56,7 @@ def test_rotation_lets_the_old_key_be_dropped(
         return [response.json["items"] for response in responses]
 
     insert_journal(client, day_count=5, log_count=5)
-    expected = read_everything()
+    expected = read_encrypted_fields()
     new_key = Fernet.generate_key()
     use_keys(new_key, environment["ENCRYPTION_KEYS"])
     monkeypatch.setattr(key_rotation, "BATCH_SIZE", 2)
@@ -65,7 +65,7 @@ def test_rotation_lets_the_old_key_be_dropped(
 
     use_keys(new_key)
     assert "check_ins: 5 rows re-encrypted" in result.output
-    assert read_everything() == expected
+    assert read_encrypted_fields() == expected
 
 
 def test_rotation_stops_when_a_key_is_missing(run_command, use_keys, client):

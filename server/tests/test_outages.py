@@ -65,9 +65,9 @@ def test_limits_hold_in_memory_and_ignore_an_untrusted_forwarded_address(server)
 
 
 def test_health_and_sessions_are_unavailable_without_the_database(environment, client, tmp_path):
-    with socket.socket() as refusing:
-        refusing.bind(("127.0.0.1", 0))
-        database_url = f"postgresql://127.0.0.1:{refusing.getsockname()[1]}/entretempo"
+    with socket.socket() as closed_socket:
+        closed_socket.bind(("127.0.0.1", 0))
+        database_url = f"postgresql://127.0.0.1:{closed_socket.getsockname()[1]}/entretempo"
         with run_gunicorn({**environment, "DATABASE_URL": database_url}, tmp_path) as server:
             health = server.send_request("GET", "/health")
             account = server.send_request("GET", "/account", headers=client.headers)

@@ -113,11 +113,15 @@ describeContract((test) => {
 
   test('the link of another psychologist is not_found', async ({ api }) => {
     const path = `/links/${(await api.createClient()).linkId}`;
-    const outsider = await api.createPsychologist();
+    const otherPsychologist = await api.createPsychologist();
 
-    expectError(await api.send(outsider, `PATCH ${path}`, { alias: 'B' }), 404, 'not_found');
-    expectError(await api.send(outsider, `POST ${path}/viewed`), 404, 'not_found');
-    expectError(await api.send(outsider, `POST ${path}/end`), 404, 'not_found');
+    expectError(
+      await api.send(otherPsychologist, `PATCH ${path}`, { alias: 'B' }),
+      404,
+      'not_found',
+    );
+    expectError(await api.send(otherPsychologist, `POST ${path}/viewed`), 404, 'not_found');
+    expectError(await api.send(otherPsychologist, `POST ${path}/end`), 404, 'not_found');
   });
 
   test('an ended link cannot be renamed or viewed', async ({ api }) => {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { fillField, findHeading, pressButton } from '@test/helpers/interactions';
-import { createPractice, findButton, pullToRefresh } from '@test/helpers/psychologist-steps';
+import { arrangePsychologist, findButton, pullToRefresh } from '@test/helpers/psychologist-steps';
 
 function listRowLabels(): string[] {
   const rows = screen.queryAllByRole('button', { name: /, (Active|Ended),/ });
@@ -9,7 +9,7 @@ function listRowLabels(): string[] {
 }
 
 test('lists active clients by recent activity, then the ended links', async () => {
-  const { server, psychologist, openApp } = await createPractice();
+  const { server, psychologist, openApp } = await arrangePsychologist();
   server.createClient({ psychologist, alias: 'Bia', consented: false });
   const ana = server.createClient({ psychologist, alias: 'Ana' });
   server.advanceClock(1000);
@@ -39,7 +39,7 @@ test.each([
   ['2027-01-01T00:30:00.000-03:00', '1 Jan'],
   ['2026-12-31T22:30:00.000-03:00', '31 December 2026'],
 ])('dates a check-in saved at %s in the client’s zone: %s', async (updatedAt, expectedDate) => {
-  const { server, psychologist, openApp } = await createPractice();
+  const { server, psychologist, openApp } = await arrangePsychologist();
   const client = server.createClient({ psychologist, alias: 'Ana' });
   server.addCheckIn(client, { day: updatedAt.slice(0, 10), updatedAt });
 
@@ -49,7 +49,7 @@ test.each([
 });
 
 test('gives clients without an alias different labels', async () => {
-  const { server, psychologist, openApp } = await createPractice();
+  const { server, psychologist, openApp } = await arrangePsychologist();
   const clients = [server.createClient({ psychologist }), server.createClient({ psychologist })];
 
   await openApp('/clients');
@@ -61,7 +61,7 @@ test('gives clients without an alias different labels', async () => {
 });
 
 test('searches without case and accents', async () => {
-  const { server, psychologist, openApp } = await createPractice();
+  const { server, psychologist, openApp } = await arrangePsychologist();
   server.createClient({ psychologist, alias: 'João' });
   server.createClient({ psychologist, alias: 'Ana' });
   await openApp('/clients');
@@ -73,7 +73,7 @@ test('searches without case and accents', async () => {
 });
 
 test('leads back to the whole list from a search without matches', async () => {
-  const { server, psychologist, openApp } = await createPractice();
+  const { server, psychologist, openApp } = await arrangePsychologist();
   server.createClient({ psychologist, alias: 'Ana' });
   await openApp('/clients');
   await fillField('Search by alias', 'Zé');
@@ -84,7 +84,7 @@ test('leads back to the whole list from a search without matches', async () => {
 });
 
 test('mounts only the first rows of 300 clients, and searches all of them', async () => {
-  const { server, psychologist, openApp } = await createPractice();
+  const { server, psychologist, openApp } = await arrangePsychologist();
   for (let index = 0; index < 300; index++)
     server.createClient({ psychologist, alias: `#${index}#` });
   await openApp('/clients');
@@ -96,7 +96,7 @@ test('mounts only the first rows of 300 clients, and searches all of them', asyn
 });
 
 test('leads from the empty list to a new invitation', async () => {
-  const { openApp } = await createPractice();
+  const { openApp } = await arrangePsychologist();
   await openApp('/clients');
   await findHeading('No clients yet — create an invitation');
 
@@ -106,7 +106,7 @@ test('leads from the empty list to a new invitation', async () => {
 });
 
 test('offers Retry instead of an empty list when the first load fails', async () => {
-  const { server, psychologist, openApp } = await createPractice();
+  const { server, psychologist, openApp } = await arrangePsychologist();
   server.createClient({ psychologist, alias: 'Ana' });
   server.faults.dropRequest({ path: '/clients' });
   await openApp('/clients');
@@ -118,7 +118,7 @@ test('offers Retry instead of an empty list when the first load fails', async ()
 });
 
 test('keeps the rows and says so when a refresh fails', async () => {
-  const { server, psychologist, openApp } = await createPractice();
+  const { server, psychologist, openApp } = await arrangePsychologist();
   server.createClient({ psychologist, alias: 'Ana' });
   await openApp('/clients');
   await findButton(/^Ana/);

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { fillField, findHeading, pressButton, pressDialogButton } from '@test/helpers/interactions';
-import { createPractice, findButton } from '@test/helpers/psychologist-steps';
+import { arrangePsychologist, findButton } from '@test/helpers/psychologist-steps';
 
 async function chooseMenuOption(option: RegExp) {
-  const { server, psychologist, openApp } = await createPractice();
+  const { server, psychologist, openApp } = await arrangePsychologist();
   server.createClient({ psychologist, alias: 'Ana' });
   await openApp('/clients');
   await pressButton(/^Ana/);

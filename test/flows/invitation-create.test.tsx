@@ -2,17 +2,17 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 
 import { fillField, findHeading, pressButton } from '@test/helpers/interactions';
-import { createPractice, findButton } from '@test/helpers/psychologist-steps';
+import { arrangePsychologist, findButton } from '@test/helpers/psychologist-steps';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
 async function openForm() {
-  const practice = await createPractice();
-  await practice.openApp('/invitations');
+  const context = await arrangePsychologist();
+  await context.openApp('/invitations');
   await pressButton('Invite');
-  const { server, psychologist } = practice;
+  const { server, psychologist } = context;
   const listInvitations = () => server.sendAs(psychologist, 'GET', '/invitations').body.items;
-  return { ...practice, listInvitations };
+  return { ...context, listInvitations };
 }
 
 async function submitAlias(alias: string) {

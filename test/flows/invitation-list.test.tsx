@@ -2,17 +2,17 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { sendLiveEvent } from '@test/helpers/fake-socket';
 import { findHeading, pressButton } from '@test/helpers/interactions';
-import { createPractice, findButton, pullToRefresh } from '@test/helpers/psychologist-steps';
+import { arrangePsychologist, findButton, pullToRefresh } from '@test/helpers/psychologist-steps';
 
 const HOUR_MS = 60 * 60 * 1000;
 
 /** The list with one invitation, which expires in an hour. */
 async function openList() {
-  const practice = await createPractice();
-  const { server, psychologist } = practice;
+  const context = await arrangePsychologist();
+  const { server, psychologist } = context;
   const createdAt = '2027-01-14T22:04:00-03:00';
   const invitation = server.createInvitation(psychologist, { alias: 'Ana', createdAt });
-  await practice.openApp('/invitations');
+  await context.openApp('/invitations');
   await findButton(/^Ana, Pending/);
   const redeemInvitation = () =>
     server.handleRequest({
@@ -21,7 +21,7 @@ async function openList() {
       headers: {},
       body: { email: 'ana@example.com', password: 'cafe-azul-47' },
     });
-  return { ...practice, invitation, redeemInvitation };
+  return { ...context, invitation, redeemInvitation };
 }
 
 async function openInvitation() {
@@ -149,7 +149,7 @@ describe('an open invitation', () => {
   });
 
   test('reads as no longer pending when the list lacks it', async () => {
-    const { openApp } = await createPractice();
+    const { openApp } = await arrangePsychologist();
 
     await openApp('/invitation/unknown-id');
 

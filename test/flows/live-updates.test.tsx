@@ -10,17 +10,17 @@ import {
   sendLiveEvent,
 } from '@test/helpers/fake-socket';
 import { findHeading, pressButton } from '@test/helpers/interactions';
-import { createPractice, findButton, pullToRefresh } from '@test/helpers/psychologist-steps';
+import { arrangePsychologist, findButton, pullToRefresh } from '@test/helpers/psychologist-steps';
 import { createSignedInPhone, renderApp } from '@test/helpers/render-app';
 import { createMemoryServer } from '@test/memory-server';
 
 async function openClientList() {
-  const practice = await createPractice();
-  const { server, psychologist } = practice;
+  const context = await arrangePsychologist();
+  const { server, psychologist } = context;
   const client = server.createClient({ psychologist, alias: 'Ana' });
-  const { store } = await practice.openApp('/clients');
+  const { store } = await context.openApp('/clients');
   await findButton(/^Ana/);
-  return { ...practice, client, store };
+  return { ...context, client, store };
 }
 
 async function switchTabsAndReturn() {

@@ -17,8 +17,8 @@ async function openDetail(fields: Partial<ThoughtLogInput> = {}) {
   const getServerLogs = () => server.getThoughtLogs(client);
   const waitForServerLog = (expected: Partial<ThoughtLogInput>) =>
     waitFor(() => expect(getServerLogs()).toMatchObject([expected]));
-  const deleteElsewhere = () => server.sendAs(client, 'DELETE', `/thoughtlogs/${id}`);
-  return { server, phone, app, getServerLogs, waitForServerLog, deleteElsewhere };
+  const deleteOnServer = () => server.sendAs(client, 'DELETE', `/thoughtlogs/${id}`);
+  return { server, phone, app, getServerLogs, waitForServerLog, deleteOnServer };
 }
 
 describe('detail', () => {
@@ -65,9 +65,9 @@ describe('detail', () => {
   });
 
   it('says so when another phone deleted the log', async () => {
-    const { deleteElsewhere } = await openDetail();
+    const { deleteOnServer } = await openDetail();
 
-    deleteElsewhere();
+    deleteOnServer();
 
     await setAppState('active');
 
@@ -158,10 +158,10 @@ describe('editing', () => {
   });
 
   it('keeps the form when the log is deleted on another phone during the edit', async () => {
-    const { app, deleteElsewhere, waitForServerLog } = await openDetail();
+    const { app, deleteOnServer, waitForServerLog } = await openDetail();
     await pressButton('Edit');
     await fillField('Situation', 'Lunch');
-    deleteElsewhere();
+    deleteOnServer();
     await setAppState('active');
 
     expect(app.store.getState().journal.thoughtLogs).toEqual({});

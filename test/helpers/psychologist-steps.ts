@@ -7,7 +7,7 @@ import { performAction } from './app-idle';
 import { createSignedInPhone, renderApp } from './render-app';
 
 /** A psychologist whose phone is signed in, on 21 January 2027 at 21:04 in São Paulo. */
-export async function createPractice() {
+export async function arrangePsychologist() {
   const server = createMemoryServer();
   const psychologist = server.createPsychologist();
   const phone = await createSignedInPhone(server, psychologist);

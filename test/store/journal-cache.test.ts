@@ -130,7 +130,7 @@ describe.each([
   ['month', () => loadMonth('2027-01')],
   ['list', () => loadThoughtList(30, { refresh: true })],
 ])('a slow response for the %s', (_name, createRead) => {
-  async function overtakeRead(phone: TestPhone, applyWrite: () => Promise<unknown>) {
+  async function writeDuringRead(phone: TestPhone, applyWrite: () => Promise<unknown>) {
     const response = phone.faults.holdResponse({ method: 'GET' });
     const read = phone.runThunk(createRead());
     await response.arrived;
@@ -143,7 +143,7 @@ describe.each([
     const { phone } = await arrangeClient();
     await submitCheckIn(phone, { note: 'first' });
 
-    await overtakeRead(phone, () => submitCheckIn(phone, { note: 'second' }));
+    await writeDuringRead(phone, () => submitCheckIn(phone, { note: 'second' }));
 
     expect(phone.select(selectCheckIns)).toMatchObject([{ note: 'second' }]);
   });
@@ -151,7 +151,7 @@ describe.each([
   it('does not remove a new log', async () => {
     const { phone } = await arrangeClient();
 
-    await overtakeRead(phone, () => submitThoughtLog(phone));
+    await writeDuringRead(phone, () => submitThoughtLog(phone));
 
     expect(phone.select(selectThoughtLogs)).toHaveLength(1);
   });
@@ -160,7 +160,7 @@ describe.each([
     const { phone } = await arrangeClient();
     const id = await submitThoughtLog(phone);
 
-    await overtakeRead(phone, () => phone.runThunk(deleteThoughtLog(id)));
+    await writeDuringRead(phone, () => phone.runThunk(deleteThoughtLog(id)));
 
     expect(phone.select(selectThoughtLogs)).toEqual([]);
   });

@@ -144,7 +144,7 @@ export async function createSimulation() {
   }
 
   /** Saves each edit that was refused after a deletion as a new log. */
-  async function rescueRefusedEdits({ phone, edits, orphanedIds }: (typeof devices)[number]) {
+  async function saveRefusedEditsAsNew({ phone, edits, orphanedIds }: (typeof devices)[number]) {
     const refusedIds: string[] = [];
     for (const entry of phone.select(selectRefusedEntries)) {
       const id = entry.type === 'saveThoughtLog' ? entry.thoughtLog.id : entry.outboxKey;
@@ -176,7 +176,7 @@ export async function createSimulation() {
       }
       await waitUntilIdle();
       await synchronizePhones();
-      for (const device of devices) await rescueRefusedEdits(device);
+      for (const device of devices) await saveRefusedEditsAsNew(device);
       await synchronizePhones();
       for (const { phone } of devices)
         await phone.runThunk(loadThoughtList(100, { refresh: true }));

@@ -78,11 +78,11 @@ def test_change_to_a_taken_address_is_refused(client, psychologist):
 
 
 def test_address_taken_before_its_confirmation_is_refused(client, psychologist, mailbox):
-    rival = create_client(psychologist)
+    other_client = create_client(psychologist)
     change_email(client)
     code = mailbox.read_code(NEW_EMAIL)
-    change_email(rival)
-    confirm_email(rival, mailbox.read_code(NEW_EMAIL))
+    change_email(other_client)
+    confirm_email(other_client, mailbox.read_code(NEW_EMAIL))
 
     assert get_error(confirm_email(client, code)) == (409, "email_taken")
 

@@ -121,13 +121,13 @@ def test_used_code_does_not_sign_in_another_account(anonymous, psychologist, inv
 def test_unlinked_client_accepts_a_new_invitation_and_shares_past_entries(app, client):
     put_check_in(client)
     client.post(f"/links/{client.link_id}/end")
-    successor = create_psychologist(app, "Dr. Novo")
+    new_psychologist = create_psychologist(app, "Dr. Novo")
 
-    response = client.post(f"/invitations/{create_invitation(successor)['code']}/accept")
+    response = client.post(f"/invitations/{create_invitation(new_psychologist)['code']}/accept")
 
     link = response.json["careLink"]
     assert (link["status"], link["psychologistName"]) == ("active", "Dr. Novo")
-    assert len(successor.get(f"/checkins?clientId={client.id}").json["items"]) == 1
+    assert len(new_psychologist.get(f"/checkins?clientId={client.id}").json["items"]) == 1
 
 
 def test_linked_client_cannot_accept_and_the_code_stays_pending(client, invitation):

@@ -46,11 +46,11 @@ def test_second_check_in_of_a_day_replaces_the_first(client, noon):
 
 @pytest.mark.parametrize("minutes_earlier", [0, 10])
 def test_version_that_is_not_later_loses_and_gets_the_winner(client, noon, minutes_earlier):
-    winner = put_check_in(client, noon).json
+    expected = put_check_in(client, noon).json
 
     response = put_check_in(client, noon - timedelta(minutes=minutes_earlier), emotion="joy")
 
-    assert (response.status_code, response.json) == (200, winner)
+    assert (response.status_code, response.json) == (200, expected)
 
 
 def test_fifty_concurrent_writes_leave_the_latest(client, noon):

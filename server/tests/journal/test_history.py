@@ -98,9 +98,9 @@ def test_check_ins_are_paged_newest_first(client):
 
 
 def test_ten_years_cost_the_same_queries_and_rows_as_one_month(client, psychologist):
-    veteran = create_client(psychologist)
+    long_journal_client = create_client(psychologist)
     insert_journal(client, day_count=31, log_count=310)
-    insert_journal(veteran, day_count=3650, log_count=5000)
+    insert_journal(long_journal_client, day_count=3650, log_count=5000)
 
     def measure_reads(reader):
         sizes = []
@@ -110,7 +110,7 @@ def test_ten_years_cost_the_same_queries_and_rows_as_one_month(client, psycholog
         )
         return statements, sizes
 
-    assert measure_reads(veteran) == measure_reads(client)
+    assert measure_reads(long_journal_client) == measure_reads(client)
 
 
 @pytest.mark.parametrize(

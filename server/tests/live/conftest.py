@@ -24,14 +24,14 @@ def open_socket(server):
     """Open a socket, or return None if the server refuses the handshake."""
     sockets = []
 
-    def open_one(headers=None):
+    def open_client(headers=None):
         try:
             sockets.append(SocketClient(server, headers))
         except HandshakeError:
             return None
         return sockets[-1]
 
-    yield open_one
+    yield open_client
     for socket in sockets:
         socket.close()
 

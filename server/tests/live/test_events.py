@@ -64,10 +64,10 @@ def test_redeem_updates_clients_and_invitations(subscribe, anonymous, psychologi
 
 
 def test_no_event_is_sent_about_another_psychologists_client(app, subscribe, psychologist):
-    stranger = create_client(create_psychologist(app))
+    unlinked_client = create_client(create_psychologist(app))
     socket = subscribe(psychologist)
 
-    put_check_in(stranger)
+    put_check_in(unlinked_client)
 
     assert receive_events(socket, psychologist) == []
 

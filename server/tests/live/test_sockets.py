@@ -48,11 +48,11 @@ def test_polling_transport_is_refused(server):
 
 def test_only_unauthenticated_sockets_are_closed(subscribe, open_socket, psychologist, client):
     authenticated = subscribe(psychologist)
-    silent = wait_until(open_socket)
+    unauthenticated = wait_until(open_socket)
     refused = wait_until(open_socket)
     refused.authenticate({"token": "wrong"})
 
-    wait_until(lambda: not silent.websocket.connected and not refused.websocket.connected)
+    wait_until(lambda: not unauthenticated.websocket.connected and not refused.websocket.connected)
 
     put_check_in(client)
     assert authenticated.receive_event()["resource"] == "journal"
