@@ -1,6 +1,7 @@
 """Temporary databases, and ways to look at what they hold."""
 
 import os
+import re
 import secrets
 import subprocess
 import threading
@@ -10,18 +11,22 @@ import psycopg
 import sqlalchemy as sa
 
 
+def replace_database_name(url, name):
+    """SQLAlchemy would render a password's `%20` as a space, which libpq refuses."""
+    return re.sub(r"(://[^/?]*)[^?]*", rf"\1/{name}", url, count=1)
+
+
 @contextmanager
 def create_database():
     """Yield the URL of a new database on the server of DATABASE_URL, or on the local one."""
     server_url = os.environ.get("DATABASE_URL", "postgresql:///postgres")
     name = f"entretempo_test_{secrets.token_hex(6)}"
-    url = sa.make_url(server_url)
-    maintenance_url = url.set(database="postgres").render_as_string(hide_password=False)
+    maintenance_url = replace_database_name(server_url, "postgres")
     with psycopg.connect(maintenance_url, autocommit=True) as connection:
         connection.execute(f"CREATE DATABASE {name} TEMPLATE template0 ENCODING 'UTF8'")
         connection.execute(f"ALTER DATABASE {name} SET synchronous_commit = off")
         try:
-            yield url.set(database=name).render_as_string(hide_password=False)
+            yield replace_database_name(server_url, name)
         finally:
             connection.execute(f"DROP DATABASE {name} WITH (FORCE)")
 
