@@ -21,8 +21,10 @@ test('Welcome with large text', async ({ page, t, captureScreen }) => {
 test('Welcome after a deletion', async ({ page, device, backend, t, captureScreen }) => {
   const client = await backend.createClient();
   await device.signIn(client);
+  // Closed first, or a request still in flight could learn of the deletion before the next launch.
+  await page.goto('about:blank');
   await backend.callApi(client, 'DELETE', '/account');
-  await page.reload();
+  await page.goto('/');
   await expect(page.getByText(t('access.welcome.deletedTitle'))).toBeVisible();
   await captureScreen('access/welcome-deleted');
 });
