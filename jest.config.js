@@ -33,6 +33,8 @@ function createProject(platform, ignoredPaths = []) {
 
 module.exports = {
   testTimeout: 60_000,
+  // The heap grows with each file, and on two cores a single process would run them all.
+  workerIdleMemoryLimit: '1GB',
   // test/config checks both native projects itself, so it runs once.
   projects: [createProject('ios'), createProject('android', ['<rootDir>/test/config/'])],
 };
